@@ -1,0 +1,6 @@
+export * from './files'
+export type * from './notifier'
+export type * from './photos'
+export * from './services'
+export type * from './sql'
+export type * from './system'

@@ -1,0 +1,11 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver')
+
+// Their compiled builds copy every export of React Native, which loads modules that Jest lacks.
+const LOADED_FROM_SOURCE = ['@gorhom/bottom-sheet', 'react-native-gesture-handler']
+
+module.exports = (request, options) =>
+  resolveReactNative(request, {
+    ...options,
+    packageFilter: pkg =>
+      LOADED_FROM_SOURCE.includes(pkg.name) ? { ...pkg, main: pkg['react-native'] } : pkg,
+  })
