@@ -1,6 +1,7 @@
 export * from './files'
 export type * from './notifier'
 export type * from './photos'
-export * from './services'
+export type * from './services'
 export type * from './sql'
 export type * from './system'
+export * from './ServicesContext'

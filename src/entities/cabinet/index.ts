@@ -1,0 +1,7 @@
+export * from './model/cabinet'
+export * from './model/commonChanges'
+export * from './model/entry'
+export * from './model/hooks'
+export * from './model/openCabinet'
+export * from './storage/repository'
+export * from './storage/sqlRepository'

@@ -1,0 +1,2 @@
+export * from './model/location'
+export * from './ui/LocationSheet'

@@ -1,0 +1,2 @@
+export * from './model/morning'
+export * from './model/reminder'

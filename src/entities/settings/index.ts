@@ -1,0 +1,2 @@
+export * from './model/notice'
+export * from './model/settings'

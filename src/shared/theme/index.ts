@@ -1,0 +1,2 @@
+export * from './createStyleHook'
+export * from './palette'

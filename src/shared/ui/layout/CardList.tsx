@@ -1,0 +1,26 @@
+import type { Ref } from 'react'
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native'
+import { SPACE } from '@/shared/config'
+
+const Gap = () => <View style={styles.gap} />
+
+interface CardListProps<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>
+}
+
+/** Mounts about three screens of cards, however long the list is. */
+export const CardList = <Item,>({ contentContainerStyle, ...props }: CardListProps<Item>) => (
+  <FlatList
+    initialNumToRender={8}
+    windowSize={3}
+    keyboardShouldPersistTaps='handled'
+    ItemSeparatorComponent={Gap}
+    contentContainerStyle={[styles.content, contentContainerStyle]}
+    {...props}
+  />
+)
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingBottom: SPACE.xxl },
+  gap: { height: SPACE.sm },
+})
