@@ -27,9 +27,13 @@ const flushPresses = () => {
   }
 }
 
+const givenWith = ({ data }: Notification, key: 'fireAt' | 'title'): string =>
+  typeof data?.[key] === 'string' ? data[key] : ''
+
 /** A press takes its notification off the screen, so a second report of one is an echo. */
-const reportPress = ({ id, data }: Notification) => {
-  const key = `${id} ${String(data?.fireAt)}`
+const reportPress = (notification: Notification) => {
+  const { id } = notification
+  const key = `${id} ${givenWith(notification, 'fireAt')}`
   if (id && !reportedPresses.has(key)) {
     reportedPresses.add(key)
     unheardPresses.push({ type: 'pressed', id })
@@ -77,10 +81,10 @@ const schedule: Notifier['schedule'] = async (id, fireAt, title) => {
   )
 }
 
-const toPending = ({ notification: { id, data } }: TriggerNotification): PendingNotification => ({
-  id: String(id),
-  fireAt: new Date(String(data?.fireAt)),
-  title: String(data?.title),
+const toPending = ({ notification }: TriggerNotification): PendingNotification => ({
+  id: String(notification.id),
+  fireAt: new Date(givenWith(notification, 'fireAt')),
+  title: givenWith(notification, 'title'),
 })
 
 /**
@@ -135,6 +139,6 @@ export const notifier: Notifier = {
 
 /** Listens in the foreground too: the press that launched the app can come before any screen. */
 export const registerBackgroundNotificationHandler = (): void => {
-  notifee.onBackgroundEvent(async event => handleEvent(event))
+  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)))
   notifee.onForegroundEvent(handleEvent)
 }

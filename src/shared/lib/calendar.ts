@@ -22,7 +22,8 @@ export const shiftDay = (day: CalendarDay, days: number): CalendarDay =>
 export const daysBetween = (from: CalendarDay, to: CalendarDay): number =>
   differenceInCalendarDays(toDate(to), toDate(from))
 
-export const formatDay = (day: CalendarDay | Instant): string =>
+/** Takes an instant too, and gives the day on which it falls where the phone is. */
+export const formatDay = (day: CalendarDay): string =>
   format(parseISO(day), 'd MMMM yyyy')
 
 export const formatMonth = (day: CalendarDay): string => format(toDate(day), 'MMMM yyyy')

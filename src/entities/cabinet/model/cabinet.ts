@@ -47,10 +47,11 @@ export const EMPTY_CABINET: Cabinet = {
 }
 
 export const MAX_MEDICINES = 20_000
+export const CABINET_FULL = `A cabinet holds at most ${countOf(MAX_MEDICINES, 'medicine')}`
 
 export const assertRoomFor = (medicineCount: number): void => {
   if (medicineCount > MAX_MEDICINES) {
-    throw new Refusal(`A cabinet holds at most ${countOf(MAX_MEDICINES, 'medicine')}`)
+    throw new Refusal(CABINET_FULL)
   }
 }
 

@@ -2,7 +2,7 @@ import pick from 'lodash-es/pick'
 import { v4 as uuid } from 'uuid'
 import * as v from 'valibot'
 import { typedNumberSchema } from '@/shared/lib'
-import { formatPrintedExpiry, type PrintedExpiry } from './expiry'
+import { formatPrintedExpiry, NO_EXPIRY, type PrintedExpiry } from './expiry'
 import { type Medicine, medicineSchema } from './medicine'
 import { distinctReadings, readTypedDate } from './typedDate'
 
@@ -91,8 +91,7 @@ export const toDraft = (medicine: Medicine): MedicineDraft => ({
 
 export const fromDraft = ({ expiry, ...fields }: ValidDraft) => ({
   ...fields,
-  expiryDate: expiry?.expiryDate ?? null,
-  expiryMonthOnly: expiry?.expiryMonthOnly ?? false,
+  ...(expiry ?? NO_EXPIRY),
 })
 
 export const createMedicine = (draft: ValidDraft, now: Date): Medicine => ({

@@ -16,6 +16,8 @@ import type { Medicine } from './medicine'
 export type PrintedExpiry = Pick<Medicine, 'expiryDate' | 'expiryMonthOnly'>
 type Opening = Pick<Medicine, 'openedDate' | 'daysAfterOpening'>
 
+export const NO_EXPIRY: PrintedExpiry = { expiryDate: null, expiryMonthOnly: false }
+
 export type ExpiryStatus = 'expired' | 'expiringSoon' | 'ok' | 'unknown'
 
 /** The days that count as "soon", both ends included. */
@@ -62,6 +64,10 @@ export const expiryStatus = (pack: PrintedExpiry & Opening, soon: WarningWindow)
 /** "February 2028" or "15 March 2027"; empty without a date. */
 export const formatPrintedExpiry = ({ expiryDate, expiryMonthOnly }: PrintedExpiry): string =>
   expiryDate ? (expiryMonthOnly ? formatMonth : formatDay)(expiryDate) : ''
+
+/** "2028-02" or "2027-03-15"; empty without a date. */
+export const formatIsoExpiry = ({ expiryDate, expiryMonthOnly }: PrintedExpiry): string =>
+  expiryDate?.slice(0, expiryMonthOnly ? 7 : 10) ?? ''
 
 export const formatEffectiveExpiry = (pack: PrintedExpiry & Opening): string => {
   const expiry = effectiveExpiry(pack)

@@ -27,6 +27,7 @@ export const FloatingButton = ({ label, onPress }: FloatingButtonProps) => {
 const useStyles = createStyleHook(palette => ({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: INSET,
     bottom: INSET,
     width: SIDE,

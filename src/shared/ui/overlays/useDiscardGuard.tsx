@@ -38,5 +38,8 @@ export const useDiscardGuard = (hasChanges: boolean) => {
     saved.current = true
   }
 
-  return { discardPrompt, markSaved }
+  // A second tap on Save can land while the screen slides away.
+  const isSaved = () => saved.current
+
+  return { discardPrompt, markSaved, isSaved }
 }

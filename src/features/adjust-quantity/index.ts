@@ -1,0 +1,1 @@
+export { QuantityCard } from './ui/QuantityCard'

@@ -1,0 +1,3 @@
+export { usePhotoDraft } from './model/usePhotoDraft'
+export { CropPhoto } from './ui/CropPhoto'
+export { PhotoField } from './ui/PhotoField'

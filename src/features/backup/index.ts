@@ -1,0 +1,3 @@
+export { BackupImport } from './ui/BackupImport'
+export { ImportBackupRow, RestoreBackupButton } from './ui/ChooseBackup'
+export { ExportBackupRow } from './ui/ExportBackupRow'

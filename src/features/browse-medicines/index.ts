@@ -1,0 +1,8 @@
+export { clearFilters, restoreBrowsing } from './model/browseStore'
+export { useBrowse } from './model/useBrowse'
+export { AlertCards } from './ui/AlertCards'
+export { FilterChips } from './ui/FilterChips'
+export { MedicineList } from './ui/MedicineList'
+export { NothingMatches } from './ui/NothingMatches'
+export { ResultBar } from './ui/ResultBar'
+export { SearchBox } from './ui/SearchBox'

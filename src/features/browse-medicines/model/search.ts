@@ -1,0 +1,34 @@
+import type { Cabinet } from '@/entities/cabinet'
+import type { Location } from '@/entities/location'
+import { foldedName, type Medicine } from '@/entities/medicine'
+import { fold, oncePerObject } from '@/shared/lib'
+
+/** Folding leaves no line break in a query, so a match can't span two fields. */
+export const searchableText = oncePerObject((medicine: Medicine) =>
+  [
+    foldedName(medicine),
+    ...[medicine.purpose, medicine.notes, medicine.friendLabel].filter(Boolean).map(fold),
+  ].join('\n'),
+)
+
+const foldedLocation = oncePerObject((location: Location) => fold(location.name))
+
+export const searchMedicines = (
+  medicines: Medicine[],
+  query: string,
+  locations: Cabinet['locations'],
+): Medicine[] => {
+  const needle = fold(query)
+  if (needle === '') {
+    return medicines
+  }
+  const matchingPlaces = new Set<string | null>(
+    [...locations.values()]
+      .filter(place => foldedLocation(place).includes(needle))
+      .map(({ id }) => id),
+  )
+  return medicines.filter(
+    medicine =>
+      searchableText(medicine).includes(needle) || matchingPlaces.has(medicine.locationId),
+  )
+}

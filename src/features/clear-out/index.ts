@@ -1,0 +1,2 @@
+export { useSelection } from './model/useSelection'
+export { SelectionBar } from './ui/SelectionBar'

@@ -1,0 +1,1 @@
+export { CloseMatches } from './ui/CloseMatches'

@@ -1,0 +1,1 @@
+export { DeleteMedicineButton } from './ui/DeleteMedicineButton'

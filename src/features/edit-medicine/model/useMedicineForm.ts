@@ -1,0 +1,95 @@
+import { useFormik } from 'formik'
+import memoize from 'lodash-es/memoize'
+import { createRef, useState } from 'react'
+import type { TextInput } from 'react-native'
+import { checkEntry, type Entry, useCabinet, type ValidEntry } from '@/entities/cabinet'
+import {
+  type Medicine,
+  type MedicineType,
+  productDraft,
+  type Unit,
+  USUAL_UNIT,
+} from '@/entities/medicine'
+import type { TextFieldProps } from '@/shared/ui'
+
+/** In the order in which the return key walks them. */
+const TEXT_FIELDS = [
+  'name',
+  'expiry',
+  'quantity',
+  'purpose',
+  'prescriptionNote',
+  'friendLabel',
+  'notes',
+  'openedDate',
+  'daysAfterOpening',
+  'lowMark',
+] as const
+
+export type TextFieldName = (typeof TEXT_FIELDS)[number]
+export type MedicineForm = ReturnType<typeof useMedicineForm>
+
+export const useMedicineForm = (initialValues: Entry) => {
+  const today = useCabinet(state => state.today)
+  const [refFor] = useState(() => memoize((_: TextFieldName) => createRef<TextInput>()))
+  const [unitIsChosen, setUnitIsChosen] = useState(initialValues.name !== '')
+
+  const formik = useFormik<Entry>({
+    initialValues,
+    validate: entry => checkEntry(entry, today).errors,
+    onSubmit: () => Promise.resolve(),
+  })
+  const { values, errors, touched, submitCount } = formik
+
+  const change = (fields: Partial<Entry>) => void formik.setValues({ ...values, ...fields })
+  const focusFirstOf = (names: readonly TextFieldName[]) =>
+    names
+      .map(name => refFor(name).current)
+      .find(Boolean)
+      ?.focus()
+
+  /** Leaving a field empty is not a mistake until Save. */
+  const errorOf = (name: TextFieldName) =>
+    submitCount > 0 || (touched[name] && values[name] !== '') ? errors[name] : undefined
+
+  const textField = (name: TextFieldName): Omit<TextFieldProps, 'label'> => ({
+    inputRef: refFor(name),
+    value: values[name],
+    error: errorOf(name),
+    onChangeText: text => change({ [name]: text }),
+    onBlur: () => void formik.setFieldTouched(name, true, false),
+    ...(name !== 'notes' &&
+      name !== 'lowMark' && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => focusFirstOf(TEXT_FIELDS.slice(TEXT_FIELDS.indexOf(name) + 1)),
+      }),
+  })
+
+  /** Gives the valid entry, or shows the errors and moves to the first of them. */
+  const submit = async (): Promise<ValidEntry | undefined> => {
+    await formik.submitForm()
+    const { valid, errors: found } = checkEntry(values, today)
+    focusFirstOf(TEXT_FIELDS.filter(name => name in found))
+    return valid
+  }
+
+  return {
+    values,
+    dirty: formik.dirty,
+    change,
+    textField,
+    submit,
+    chooseType: (type: MedicineType) =>
+      change({ type, unit: unitIsChosen ? values.unit : USUAL_UNIT[type] }),
+    chooseUnit: (unit: Unit) => {
+      setUnitIsChosen(true)
+      change({ unit })
+    },
+    chooseProduct: (product: Medicine) => {
+      setUnitIsChosen(true)
+      change(productDraft(product))
+      focusFirstOf(['expiry'])
+    },
+  }
+}

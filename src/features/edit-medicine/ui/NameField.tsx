@@ -1,0 +1,36 @@
+import { useState } from 'react'
+import { useCabinet } from '@/entities/cabinet'
+import { Chip, Column, Row, TextField } from '@/shared/ui'
+import { suggestProducts } from '../model/suggestProducts'
+import type { MedicineForm } from '../model/useMedicineForm'
+
+interface NameFieldProps {
+  form: MedicineForm
+  isNew: boolean
+}
+
+export const NameField = ({ form, isNew }: NameFieldProps) => {
+  const medicines = useCabinet(state => state.medicines)
+  const [chosenName, setChosenName] = useState<string>()
+  const { name } = form.values
+  const suggestions = isNew && name !== chosenName ? suggestProducts(medicines.values(), name) : []
+
+  return (
+    <Column>
+      <TextField label='Name' autoFocus={isNew} autoCorrect={false} {...form.textField('name')} />
+      <Row wrap gap='xs'>
+        {suggestions.map(product => (
+          <Chip
+            key={product.id}
+            label={product.name}
+            aria-label={`Fill in ${product.name}`}
+            onPress={() => {
+              setChosenName(product.name)
+              form.chooseProduct(product)
+            }}
+          />
+        ))}
+      </Row>
+    </Column>
+  )
+}

@@ -1,0 +1,1 @@
+export { EraseDataRow } from './ui/EraseDataRow'

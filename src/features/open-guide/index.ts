@@ -1,0 +1,1 @@
+export { GuideRow } from './ui/GuideRow'

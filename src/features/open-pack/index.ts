@@ -1,0 +1,1 @@
+export { OpenedPack } from './ui/OpenedPack'

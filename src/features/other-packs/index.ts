@@ -1,0 +1,1 @@
+export { OtherPacks } from './ui/OtherPacks'

@@ -1,0 +1,2 @@
+export { useRebuyList } from './model/useRebuyList'
+export { ShareRebuyButton } from './ui/ShareRebuyButton'

@@ -1,0 +1,1 @@
+export { WarningSettings } from './ui/WarningSettings'

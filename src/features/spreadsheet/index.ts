@@ -1,0 +1,2 @@
+export { SpreadsheetImport } from './ui/SpreadsheetImport'
+export { ExportSpreadsheetRow, ImportSpreadsheetRow } from './ui/SpreadsheetRows'

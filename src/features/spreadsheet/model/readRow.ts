@@ -1,0 +1,103 @@
+import pick from 'lodash-es/pick'
+import { checkEntry, type Entry, type ValidEntry } from '@/entities/cabinet'
+import { BLANK_DRAFT } from '@/entities/medicine'
+import type { CalendarDay } from '@/shared/lib'
+import { meansNothing, readType, readYesOrNo } from './cellWords'
+import { type ColumnRole, type Field, FIELDS, headingOf } from './columns'
+import { withoutFormulaGuard } from './formulaGuard'
+import type { CsvRow } from './parseCsv'
+import { readAmount } from './readAmount'
+
+export const DATE_FIELDS = ['expiry', 'openedDate'] as const
+const TEXT_FIELDS = [
+  'name',
+  'purpose',
+  'prescriptionNote',
+  'friendLabel',
+  'location',
+  'notes',
+] as const
+
+export interface RowContext {
+  headings: string[]
+  roles: ColumnRole[]
+  today: CalendarDay
+  /** Spells a date in the one way that its column allows, or leaves it as it is. */
+  settleDate: (field: (typeof DATE_FIELDS)[number], cell: string) => string
+}
+
+export interface ReadableRow {
+  line: number
+  entry: ValidEntry
+  /** The fields that the row says something about. The others hold their defaults. */
+  given: Field[]
+  /** A type or unit that the app does not have, as it was written into the notes. */
+  flags: string[]
+}
+
+export interface UnreadableRow {
+  line: number
+  cause: string
+}
+
+const ROW_DEFAULTS: Entry = { ...BLANK_DRAFT, type: 'other', location: '' }
+
+/** Sorts a row's cells into what the Editor would be given, what has no field, and what is wrong. */
+const interpret = (cells: string[], { headings, roles, settleDate }: RowContext) => {
+  const textAt = (column: number) =>
+    cells[column] === '-' ? '' : withoutFormulaGuard(cells[column] ?? '')
+  const textOf = (field: Field) => textAt(roles.indexOf(field))
+  const valueOf = (field: Field) => (meansNothing(textOf(field)) ? '' : textOf(field))
+  const typed: Partial<Entry> = {}
+  const flags: string[] = []
+  const causes: string[] = []
+
+  TEXT_FIELDS.forEach(field => (typed[field] = textOf(field)))
+  DATE_FIELDS.forEach(field => (typed[field] = settleDate(field, valueOf(field))))
+  typed.daysAfterOpening = valueOf('daysAfterOpening').replace(/\s*days?$/i, '')
+  typed.lowMark = valueOf('lowMark')
+
+  for (const field of ['requiresPrescription', 'fromFriend'] as const) {
+    typed[field] = readYesOrNo(valueOf(field))
+    if (valueOf(field) && typed[field] === undefined) {
+      causes.push(`${headingOf(field)} must be yes or no, not "${valueOf(field)}"`)
+    }
+  }
+
+  typed.type = readType(valueOf('type'))
+  if (valueOf('type') && !typed.type) {
+    flags.push(`Type: ${valueOf('type')}`)
+  }
+
+  const amountCells = [valueOf('quantity'), valueOf('unit')] as const
+  const amount = readAmount(...amountCells)
+  if (!amount.understood) {
+    flags.push(`Quantity: ${amountCells.join(' ').trim()}`)
+  }
+
+  const extras = headings.flatMap((heading, column) =>
+    roles[column] === 'extra' && textAt(column) ? `${heading}: ${textAt(column)}` : [],
+  )
+  const notes = [typed.notes, ...extras, ...flags].filter(Boolean).join('\n')
+  return { typed: { ...typed, ...amount.given, notes }, flags, causes }
+}
+
+export const readRow = (
+  { line, cells }: CsvRow,
+  context: RowContext,
+): ReadableRow | UnreadableRow => {
+  // An unquoted 2,5 in a file of commas pushes every later cell into the wrong column.
+  if (cells.slice(context.headings.length).some(Boolean)) {
+    return { line, cause: 'It has more cells than there are headings' }
+  }
+  const { typed, flags, causes } = interpret(cells, context)
+  const given = FIELDS.filter(field => (typed[field] ?? '') !== '')
+  const { valid, errors } = checkEntry({ ...ROW_DEFAULTS, ...pick(typed, given) }, context.today)
+  if (valid && causes.length === 0) {
+    return { line, entry: valid, given, flags }
+  }
+  DATE_FIELDS.forEach(
+    field => (errors[field] &&= `${headingOf(field)} "${typed[field]}": ${errors[field]}`),
+  )
+  return { line, cause: [...Object.values(errors), ...causes].join('. ') }
+}

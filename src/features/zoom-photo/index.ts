@@ -1,0 +1,1 @@
+export { ZoomablePhoto } from './ui/ZoomablePhoto'

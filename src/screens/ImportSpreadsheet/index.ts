@@ -1,0 +1,1 @@
+export { ImportSpreadsheetScreen } from './ImportSpreadsheetScreen'

@@ -1,0 +1,2 @@
+export * from './scratch'
+export * from './useChosenFile'
