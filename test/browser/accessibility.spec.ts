@@ -6,7 +6,10 @@ import { TOURS } from './support/tour'
 const doubleAllText = () => {
   const { insertRule } = CSSStyleSheet.prototype
   CSSStyleSheet.prototype.insertRule = function (rule, index) {
-    const doubled = rule.replace(/(font-size|line-height):(\d+)px/g, (_, name, px) => `${name}:${px * 2}px`)
+    const doubled = rule.replace(
+      /(font-size|line-height):(\d+)px/g,
+      (_, name, px) => `${name}:${px * 2}px`,
+    )
     return insertRule.call(this, doubled, index)
   }
 }
@@ -14,7 +17,8 @@ const doubleAllText = () => {
 /** Text that is cut off, and controls that are too small or that no scrolling brings into view. */
 const findLayoutFaults = () => {
   const root = document.querySelector('[aria-modal]') ?? document.querySelector('#app')
-  const scrolls = (element, axis) => /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`])
+  const scrolls = (element, axis) =>
+    /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`])
   const isCutOff = (element, box, [axis, start, end]) => {
     for (let parent = element; parent; parent = parent.parentElement) {
       const frame = parent.getBoundingClientRect()
@@ -39,7 +43,10 @@ const findLayoutFaults = () => {
     range.selectNodeContents(element)
     const box = (isText ? range : element).getBoundingClientRect()
     const name = element.ariaLabel ?? element.textContent
-    const axes = [['X', 'left', 'right'], ['Y', 'top', 'bottom']]
+    const axes = [
+      ['X', 'left', 'right'],
+      ['Y', 'top', 'bottom'],
+    ]
     return [
       axes.some(axis => isCutOff(element, box, axis)) && `cut off: ${name}`,
       isControl && Math.min(box.width, box.height) < 47.5 && `too small: ${name}`,

@@ -1,4 +1,4 @@
-import type { Medicine } from '@/entities/medicine'
+import { formatQuantity, type Medicine } from '@/entities/medicine'
 import { formatDay } from '@/shared/lib'
 import { Card, Fact } from '@/shared/ui'
 
@@ -19,6 +19,9 @@ export const FactsCard = ({ medicine }: { medicine: Medicine }) => (
       value={withNote(medicine.fromFriend ? 'Yes' : 'No', medicine.friendLabel)}
     />
     <Fact label='Notes' value={medicine.notes} otherwise='None' />
+    {medicine.lowMark !== null && (
+      <Fact label='Low mark' value={formatQuantity(medicine.lowMark, medicine.unit)} />
+    )}
     <Fact label='Added' value={formatDay(medicine.createdAt)} />
   </Card>
 )

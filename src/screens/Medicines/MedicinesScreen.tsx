@@ -28,7 +28,7 @@ export const MedicinesScreen = ({ navigation: { navigate } }: TabScreenProps) =>
         <Placard
           icon={PillBottle}
           title='No medicines yet'
-          lines={['Start with one shelf. A name is all that a medicine needs.']}
+          lines={['Start with one shelf. Only the name is required.']}
         >
           <Button label='Add' onPress={handleAdd} />
           <RestoreBackupButton onChosen={file => navigate('ImportBackup', file)} />

@@ -26,17 +26,10 @@ export const NoticeScreen = () => {
   const handleAccept = () =>
     run(() => apply(changeSettings({ disclaimerAcceptedAt: clock.now().toISOString() })))
 
-  const footer = (
-    <>
-      <ErrorText>{error}</ErrorText>
-      <Button label='I understand' onPress={handleAccept} />
-    </>
-  )
-
   return (
     <Screen>
       <Column fill role='dialog' aria-modal aria-label={TITLE}>
-        <ScrollBody footer={footer}>
+        <ScrollBody>
           <View style={styles.welcome}>
             <View style={styles.circle}>
               <Icon glyph={PillBottle} color='primary' size={64} />
@@ -56,6 +49,8 @@ export const NoticeScreen = () => {
               </Column>
             </Card>
           ))}
+          <ErrorText>{error}</ErrorText>
+          <Button label='I understand' onPress={handleAccept} />
         </ScrollBody>
       </Column>
     </Screen>

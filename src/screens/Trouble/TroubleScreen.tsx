@@ -31,7 +31,7 @@ export const TroubleScreen = ({ trouble, onRetry }: TroubleScreenProps) => {
   }, [hideSplash])
 
   return (
-    <Screen>
+    <Screen title='Medlar'>
       <ScrollBody>
         <Placard
           icon={TriangleAlert}

@@ -23,8 +23,7 @@ export const daysBetween = (from: CalendarDay, to: CalendarDay): number =>
   differenceInCalendarDays(toDate(to), toDate(from))
 
 /** Takes an instant too, and gives the day on which it falls where the phone is. */
-export const formatDay = (day: CalendarDay): string =>
-  format(parseISO(day), 'd MMMM yyyy')
+export const formatDay = (day: CalendarDay): string => format(parseISO(day), 'd MMMM yyyy')
 
 export const formatMonth = (day: CalendarDay): string => format(toDate(day), 'MMMM yyyy')
 

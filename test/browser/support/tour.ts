@@ -1,4 +1,8 @@
-const LONG_NAME = 'Dexchlorpheniraminemaleatebetamethasone 2 mg/0.25 mg prolonged-release film-coated tablets, '.padEnd(100, 'x')
+const LONG_NAME =
+  'Dexchlorpheniraminemaleatebetamethasone 2 mg/0.25 mg prolonged-release film-coated tablets, '.padEnd(
+    100,
+    'x',
+  )
 
 const MESSY_SHEET = `Our cabinet
 Medicine,Qty,Form,Use by,Where,Bought at

@@ -22,7 +22,7 @@ const CENTURY_PIVOT = new Date(2030, 0, 1)
 const LEAD_IN = /^(?:exp[a-z]*\.?(?: date)?|use (?:by|before)|best (?:by|before)(?: end)?)/
 const TIME_OF_DAY = /(\d)[t, ]+\d\d?:\d\d.*$/
 const DIGIT_RUNS = [
-  /^(\d\d)(\d\d)$/,
+  /^(?!20)(\d\d)(\d\d)$/,
   /^(\d\d)(20\d\d)$/,
   /^(20\d\d)(\d\d)$/,
   /^(\d\d)(\d\d)(\d\d|20\d\d)$/,
@@ -75,12 +75,11 @@ const readAs = (parts: string[], order: DateOrder): DateReading | string | null 
 export const readTypedDate = (text: string): { readings: DateReading[]; problem: string } => {
   const results = cutsOf(text).flatMap(parts => ORDERS.map(order => readAs(parts, order)))
   const problems = results.filter(result => typeof result === 'string')
-  const isYearAlone = /^\D*20\d\d\D*$/.test(text)
   // For 02/31/2027, the missing day is a likelier cause than a 31st month.
   const likeliest = problems.find(problem => problem.includes('no day')) ?? problems[0]
   return {
     readings: results.filter(result => typeof result === 'object' && result !== null),
-    problem: isYearAlone ? HOW_TO_TYPE : (likeliest ?? HOW_TO_TYPE),
+    problem: likeliest ?? HOW_TO_TYPE,
   }
 }
 

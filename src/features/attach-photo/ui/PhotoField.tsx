@@ -1,8 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera'
 import ImageIcon from 'lucide-react-native/icons/image'
-import ImagePlus from 'lucide-react-native/icons/image-plus'
 import X from 'lucide-react-native/icons/x'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { PackPhoto } from '@/entities/medicine'
 import { CORNER } from '@/shared/config'
 import type { PhotoOrigin } from '@/shared/services'
@@ -21,9 +20,11 @@ export const PhotoField = ({ draft }: { draft: PhotoDraft }) => {
   const styles = useStyles()
   return (
     <Column gap='sm'>
-      <Row>
+      <Row wrap gap='xs'>
         <View>
-          <PackPhoto path={photo?.thumbnail} placeholder={ImagePlus} style={styles.tile} />
+          <Pressable accessible={false} tabIndex={-1} onPress={() => pick('camera')}>
+            <PackPhoto path={photo?.thumbnail} placeholder={Camera} style={styles.tile} />
+          </Pressable>
           {photo && (
             <Touchable aria-label='Remove photo' style={styles.remove} onPress={remove}>
               <View style={styles.removeDisc}>
@@ -32,7 +33,7 @@ export const PhotoField = ({ draft }: { draft: PhotoDraft }) => {
             </Touchable>
           )}
         </View>
-        <Column fill style={styles.sources}>
+        <Column style={styles.sources}>
           <Button label='Take photo' variant='plain' icon={Camera} onPress={() => pick('camera')} />
           <Button
             label='Choose from gallery'
@@ -50,7 +51,7 @@ export const PhotoField = ({ draft }: { draft: PhotoDraft }) => {
 
 const useStyles = createStyleHook(palette => ({
   tile: { width: 96, height: 96, borderRadius: CORNER.card },
-  sources: { alignItems: 'flex-start' },
+  sources: { alignItems: 'flex-start', maxWidth: '100%' },
   remove: {
     position: 'absolute',
     top: 0,

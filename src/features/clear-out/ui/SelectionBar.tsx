@@ -64,7 +64,7 @@ export const SelectionBar = ({ selection }: { selection: Selection }) => {
       {asking === 'Thrown away, rebuy' && (
         <ConfirmDialog
           title={`Mark ${chosen} as thrown away?`}
-          message='The quantity becomes 0 and the dates are cleared. What you have no more of goes on the list to rebuy.'
+          message='The quantity becomes 0 and the dates are cleared. Anything that has run out goes on the list to rebuy.'
           confirmLabel='Thrown away'
           destructive={false}
           onConfirm={() => finish(markThrownAway(ids), 'marked as thrown away')}

@@ -48,7 +48,7 @@ const quickTestFor = (typedWords: string[]) => {
   const pieces = typedWords.map(typed => {
     const sound = bySound(typed)
     const middle = Math.floor(sound.length / 2)
-    return mayBeMisspelt(typed) ? [sound.slice(0, middle), sound.slice(middle)] : [sound]
+    return mayBeMisspelt(typed) ? [sound.slice(0, middle), sound.slice(middle)] : sound.split('.')
   })
   const patterns = pieces.map(
     halves => new RegExp(halves.map(escapeRegExp).join('|').replaceAll('f', '(?:f|ph)')),

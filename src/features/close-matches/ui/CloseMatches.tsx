@@ -13,7 +13,7 @@ export const CloseMatches = ({ medicines, query, renderRow }: CloseMatchesProps)
   const matches = useMemo(() => findCloseMatches(medicines, query), [medicines, query])
   return (
     matches.length > 0 && (
-      <Section title='Close matches: the name is different, so check the pack'>
+      <Section tone='warning' title='Close matches: the name is different, so check the pack'>
         {matches.map(({ medicine, reason }) => (
           <Fragment key={medicine.id}>{renderRow(medicine, reason)}</Fragment>
         ))}

@@ -48,9 +48,15 @@ export const SheetPreview = ({ plan, error, onImport }: SheetPreviewProps) => {
       <DateQuestionCard plan={plan} />
       {!obstacle && (
         <>
-          <LineNotes title="Rows that can't be read" rows={unreadable} noteOn={row => row.cause} />
+          <LineNotes
+            title="Rows that can't be read"
+            tone='danger'
+            rows={unreadable}
+            noteOn={row => row.cause}
+          />
           <LineNotes
             title="A type or unit that Medlar doesn't have"
+            tone='warning'
             rows={newRows.filter(({ flags }) => flags.length > 0)}
             noteOn={({ flags, entry: { type, quantity, unit } }) =>
               `"${flags.join('" and "')}" is kept in the notes. Saved as ${type}, ${formatQuantity(quantity, unit)}.`
@@ -62,6 +68,7 @@ export const SheetPreview = ({ plan, error, onImport }: SheetPreviewProps) => {
       <ColumnChoices plan={plan} />
       <LineNotes
         title='Above the headings, and left out'
+        tone='secondary'
         rows={sheet.titleRows}
         noteOn={({ cells }) => cells.filter(Boolean).join(', ')}
       />

@@ -10,7 +10,8 @@ export interface AppTextProps extends TextProps {
 
 export const AppText = ({ variant = 'body', color = 'text', style, ...props }: AppTextProps) => {
   const colors = useColorStyles()
-  return <Text style={[VARIANTS[variant], colors[color], style]} {...props} />
+  const level = props.role === 'heading' ? 2 : undefined
+  return <Text aria-level={level} style={[VARIANTS[variant], colors[color], style]} {...props} />
 }
 
 const VARIANTS = StyleSheet.create({

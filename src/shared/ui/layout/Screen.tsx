@@ -25,7 +25,13 @@ export const Screen = ({ title, onBack, action, children }: ScreenFrameProps) =>
         <View style={styles.header}>
           {onBack && <IconButton label='Back' icon={ArrowLeft} color='text' onPress={onBack} />}
           <View style={[styles.titleAndAction, !onBack && styles.indented]}>
-            <AppText role='heading' variant={onBack ? 'heading' : 'title'} style={styles.title}>
+            <AppText
+              role='heading'
+              aria-level={1}
+              maxFontSizeMultiplier={onBack ? 2 : 1.5}
+              variant={onBack ? 'heading' : 'title'}
+              style={styles.title}
+            >
               {title}
             </AppText>
             {action}

@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACE } from '@/shared/config'
 import { createStyleHook } from '@/shared/theme'
 
+/** Large text can make a footer so tall that, on top of the keyboard, it would hide the form. */
+const TALLEST_RIDING_FOOTER = 130
+
 interface ScrollBodyProps {
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode
@@ -16,10 +19,11 @@ export const ScrollBody = ({ footer, children }: ScrollBodyProps) => {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
+  const ridesKeyboard = footerHeight <= TALLEST_RIDING_FOOTER
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACE.xxl}
+        bottomOffset={(ridesKeyboard ? footerHeight : 0) + SPACE.xxl}
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={[
           styles.content,
@@ -29,7 +33,7 @@ export const ScrollBody = ({ footer, children }: ScrollBodyProps) => {
         {children}
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView enabled={ridesKeyboard} offset={{ opened: bottom }}>
           <View
             style={[styles.footer, { paddingBottom: SPACE.sm + bottom }]}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

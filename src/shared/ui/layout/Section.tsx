@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import type { Tone } from '@/shared/theme'
 import { AppText } from '../basics/AppText'
 import { Column } from './Stack'
 
 interface SectionProps {
   title: string
+  tone?: Tone
   children: ReactNode
 }
 
-export const Section = ({ title, children }: SectionProps) => (
+export const Section = ({ title, tone = 'accent', children }: SectionProps) => (
   <Column gap='sm'>
-    <AppText role='heading' variant='label' color='accent'>
+    <AppText role='heading' variant='label' color={tone}>
       {title}
     </AppText>
     {children}

@@ -30,17 +30,17 @@ export const Overlay = ({ title, onClose, children }: OverlayProps) => {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView behavior='padding' style={styles.stage}>
-          <View style={[styles.stage, { marginTop: top }]} onAccessibilityEscape={onClose}>
-            {children}
-          </View>
-        </KeyboardAvoidingView>
         <Pressable
           role='button'
           aria-label='Close'
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
+        <KeyboardAvoidingView behavior='padding' style={styles.stage}>
+          <View style={[styles.stage, { marginTop: top }]} onAccessibilityEscape={onClose}>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   )
@@ -48,5 +48,5 @@ export const Overlay = ({ title, onClose, children }: OverlayProps) => {
 
 const useStyles = createStyleHook(palette => ({
   backdrop: { flex: 1, backgroundColor: palette.backdrop },
-  stage: { flex: 1, zIndex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  stage: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
 }))

@@ -1,0 +1,14 @@
+import initSqlJs from 'sql.js'
+import { createSqlRepository } from '@/entities/cabinet'
+import { openSqlJs } from '../../dev/stand-ins/sqlJsDatabase'
+
+let loading
+
+export const loadSqlJs = () => (loading ??= initSqlJs())
+
+/** The app's real repository and SQL, with its database as a file on that disk. */
+export const createRepositoryOn = disk => {
+  const path = `${disk.dataDir}/medlar.db`
+  const file = { read: () => disk.contents.get(path), write: bytes => disk.write(path, bytes) }
+  return createSqlRepository(async () => openSqlJs(await loadSqlJs(), file))
+}
