@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js'
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url'
 import { createStore } from 'zustand/vanilla'
 import { createSqlRepository } from '@/entities/cabinet'
-import type { Services } from '@/shared/services'
+import type { NotificationPermission, Services } from '@/shared/services'
 import { CAMERA_SAMPLE, photographPack } from '../sample/packPicture'
 import { createRecordingNotifier, type NotifierState } from '../stand-ins/recordingNotifier'
 import { openSqlJs } from '../stand-ins/sqlJsDatabase'
@@ -103,8 +103,14 @@ export const createPreview = async () => {
     },
   }
 
+  // On a phone this happens in the system's settings, so the app sees the user return.
+  const setPermission = (permission: NotificationPermission) => {
+    notifier.store.setState({ permission })
+    document.dispatchEvent(new Event('visibilitychange'))
+  }
+
   const repository = createSqlRepository(() =>
     Promise.resolve(openSqlJs(sqlJs, { ...databaseFile, write })),
   )
-  return { repository, services, databaseFile, disk, notifier, switches }
+  return { repository, services, databaseFile, disk, notifier, switches, setPermission }
 }

@@ -73,9 +73,7 @@ export const Panel = ({ preview }: { preview: Preview }) => {
         Notifications
         <select
           value={permission}
-          onChange={({ target }) =>
-            notifier.store.setState({ permission: target.value as NotificationPermission })
-          }
+          onChange={({ target }) => preview.setPermission(target.value as NotificationPermission)}
         >
           {PERMISSIONS.map(option => (
             <option key={option}>{option}</option>

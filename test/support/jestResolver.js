@@ -7,5 +7,7 @@ module.exports = (request, options) =>
   resolveReactNative(request, {
     ...options,
     packageFilter: pkg =>
-      LOADED_FROM_SOURCE.includes(pkg.name) ? { ...pkg, main: pkg['react-native'] } : pkg,
+      LOADED_FROM_SOURCE.some(name => request.startsWith(name))
+        ? { ...pkg, main: pkg['react-native'] }
+        : pkg,
   })

@@ -116,12 +116,7 @@ export const drive = page => {
       return Promise.all(paths.map(async path => Buffer.from((await read(path)).split(','))))
     },
 
-    async refuseNotifications() {
-      await page.evaluate(() => {
-        window.preview.notifier.store.setState({ permission: 'denied' })
-        document.dispatchEvent(new Event('visibilitychange'))
-      })
-    },
+    refuseNotifications: () => page.evaluate(() => window.preview.setPermission('denied')),
 
     setSwitches: state => page.evaluate(state => window.preview.switches.setState(state), state),
   }

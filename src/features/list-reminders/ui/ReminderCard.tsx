@@ -53,13 +53,13 @@ export const ReminderCard = memo(function ReminderCard({
     </>
   )
 
-  const card = (
+  const renderCard = (swiping = false) => (
     <Card style={styles.card}>
       {onOpenMedicine ? (
         <Touchable
           aria-label={[title, ...lines].join(', ')}
           style={styles.main}
-          onPress={() => onOpenMedicine(medicineId)}
+          onPress={() => !swiping && onOpenMedicine(medicineId)}
         >
           {content}
         </Touchable>
@@ -78,7 +78,11 @@ export const ReminderCard = memo(function ReminderCard({
     </Card>
   )
 
-  return kind === 'custom' ? <SwipeToDelete onDelete={handleDelete}>{card}</SwipeToDelete> : card
+  return kind === 'custom' ? (
+    <SwipeToDelete onDelete={handleDelete}>{renderCard}</SwipeToDelete>
+  ) : (
+    renderCard()
+  )
 })
 
 const useStyles = createStyleHook(palette => ({

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash'
-import { type ReactNode, useRef } from 'react'
+import { type ReactNode, useRef, useState } from 'react'
 import { View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { CORNER } from '@/shared/config'
@@ -8,12 +8,14 @@ import { Icon } from '@/shared/ui'
 
 interface SwipeToDeleteProps {
   onDelete: () => Promise<void>
-  children: ReactNode
+  /** The end of a swipe can look like a tap on the row, which must then ignore it. */
+  children: (swiping: boolean) => ReactNode
 }
 
 export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps) => {
   const styles = useStyles()
   const row = useRef<SwipeableMethods>(null)
+  const [swiping, setSwiping] = useState(false)
   return (
     <Swipeable
       ref={row}
@@ -23,10 +25,12 @@ export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps) => {
           <Icon glyph={Trash} color='danger' />
         </View>
       )}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       // The row is still here afterwards only if the deletion failed.
       onSwipeableOpen={() => onDelete().then(() => row.current?.close())}
     >
-      {children}
+      {children(swiping)}
     </Swipeable>
   )
 }

@@ -30,14 +30,14 @@ export const Overlay = ({ title, onClose, children }: OverlayProps) => {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable
-          role='button'
-          aria-label='Close'
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
         <KeyboardAvoidingView behavior='padding' style={styles.stage}>
           <View style={[styles.stage, { marginTop: top }]} onAccessibilityEscape={onClose}>
+            <Pressable
+              role='button'
+              aria-label='Close'
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
             {children}
           </View>
         </KeyboardAvoidingView>
@@ -48,5 +48,5 @@ export const Overlay = ({ title, onClose, children }: OverlayProps) => {
 
 const useStyles = createStyleHook(palette => ({
   backdrop: { flex: 1, backgroundColor: palette.backdrop },
-  stage: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  stage: { flex: 1, justifyContent: 'center' },
 }))
