@@ -5,7 +5,7 @@ import { createSqlRepository } from '@/entities/cabinet'
 import type { NotificationPermission, Services } from '@/shared/services'
 import { CAMERA_SAMPLE, photographPack } from '../sample/packPicture'
 import { createRecordingNotifier, type NotifierState } from '../stand-ins/recordingNotifier'
-import { openSqlJs } from '../stand-ins/sqlJsDatabase'
+import { type DatabaseFile, openSqlJs } from '../stand-ins/sqlJsDatabase'
 import { createZipArchive } from '../stand-ins/zipArchive'
 import { BrowserDatePicker } from './BrowserDatePicker'
 import { createCanvasImageEditor } from './canvasImageEditor'
@@ -59,12 +59,12 @@ export const createPreview = async () => {
     return Promise.resolve('shared' as const)
   }
 
-  const write = (bytes: Uint8Array) => {
+  const write: DatabaseFile['write'] = (...given) => {
     if (switches.getState().failNextWrite) {
       switches.setState({ failNextWrite: false })
       throw new Error('The panel failed this write')
     }
-    return databaseFile.write(bytes)
+    return databaseFile.write(...given)
   }
 
   const services: Services = {

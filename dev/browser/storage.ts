@@ -1,12 +1,13 @@
-import { clear, createStore, del, entries, set, setMany, values } from 'idb-keyval'
+import { clear, createStore, del, entries, promisifyRequest, set, values } from 'idb-keyval'
 import { oncePerObject } from '@/shared/lib'
+import type { SqlStatement } from '@/shared/services'
 import { type Bytes, createMemoryDisk } from '../stand-ins/memoryDisk'
 import type { DatabaseFile } from '../stand-ins/sqlJsDatabase'
 
 const fileStore = createStore('medlar-files', 'files')
-const blockStore = createStore('medlar-database', 'blocks')
+const databaseStore = createStore('medlar-database', 'database')
 
-const BLOCK_BYTES = 64 * 1024
+const MAX_REPLAYED = 300
 
 const addressOf = oncePerObject((bytes: Bytes) => URL.createObjectURL(new Blob([bytes])))
 
@@ -27,42 +28,36 @@ export const loadBrowserDisk = async () => {
   return { ...disk, uriOf }
 }
 
-/** SQLite's pages are multiples of four bytes, which lets them be compared four at a time. */
-const wordsOf = (bytes: Uint8Array) =>
-  new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4)
-
-const differ = (a: Uint8Array, b: Uint8Array) => {
-  const [left, right] = [wordsOf(a), wordsOf(b)]
-  for (let index = 0; index < left.length; index++) {
-    if (left[index] !== right[index]) {
-      return true
-    }
-  }
-  return false
-}
-
-/** Stores only the blocks that changed, as SQLite does, so a small edit stays a small write. */
+/**
+ * A snapshot under key 0, then the transactions since. sql.js can only save its whole file, which
+ * would make a small edit cost as much as the cabinet is large.
+ */
 export const loadBrowserDatabaseFile = async (): Promise<DatabaseFile> => {
-  let stored: Uint8Array = new Uint8Array(
-    await new Blob(await values<Bytes>(blockStore)).arrayBuffer(),
-  )
+  const [first, ...rest] = await values<unknown>(databaseStore)
+  let stored = { snapshot: first as Bytes | undefined, since: rest as SqlStatement[][] }
+
   return {
     read: () => stored,
-    async write(bytes) {
-      const changed: [number, Uint8Array][] = []
-      for (let start = 0; start < bytes.length; start += BLOCK_BYTES) {
-        const block = bytes.subarray(start, start + BLOCK_BYTES)
-        if (differ(block, stored.subarray(start, start + BLOCK_BYTES))) {
-          changed.push([start, block.slice()])
-        }
+    async write(statements, takeSnapshot) {
+      const since = [...stored.since, statements]
+      // A migration or a wipe has no parameters, and must leave nothing of the old file behind.
+      if (since.flat().length < MAX_REPLAYED && statements.every(({ params }) => params)) {
+        await set(since.length, statements, databaseStore)
+        stored = { ...stored, since }
+        return
       }
-      await setMany(changed, blockStore)
-      stored = bytes
+      const snapshot = takeSnapshot()
+      await databaseStore('readwrite', store => {
+        store.clear()
+        store.put(snapshot, 0)
+        return promisifyRequest(store.transaction)
+      })
+      stored = { snapshot, since: [] }
     },
   }
 }
 
 export const clearBrowserStorage = async () => {
-  await Promise.all([clear(fileStore), clear(blockStore)])
+  await Promise.all([clear(fileStore), clear(databaseStore)])
   localStorage.clear()
 }

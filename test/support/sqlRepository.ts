@@ -9,6 +9,9 @@ export const loadSqlJs = () => (loading ??= initSqlJs())
 /** The app's real repository and SQL, with its database as a file on that disk. */
 export const createRepositoryOn = disk => {
   const path = `${disk.dataDir}/medlar.db`
-  const file = { read: () => disk.contents.get(path), write: bytes => disk.write(path, bytes) }
+  const file = {
+    read: () => ({ snapshot: disk.contents.get(path), since: [] }),
+    write: (_, takeSnapshot) => disk.write(path, takeSnapshot()),
+  }
   return createSqlRepository(async () => openSqlJs(await loadSqlJs(), file))
 }

@@ -14,7 +14,8 @@ export const toCalendarDay = (date: Date): CalendarDay =>
   formatISO(date, { representation: 'date' })
 
 /** The start of that day where the phone is. */
-export const toDate = (day: CalendarDay): Date => parseISO(day)
+export const toDate = (day: CalendarDay): Date =>
+  new Date(Number(day.slice(0, -6)), Number(day.slice(-5, -3)) - 1, Number(day.slice(-2)))
 
 export const shiftDay = (day: CalendarDay, days: number): CalendarDay =>
   toCalendarDay(addDays(toDate(day), days))

@@ -27,7 +27,9 @@ export const TOURS = {
     await app.goTo('Settings')
     await app.tap(/^Manage locations/)
     await look('no locations')
-    await app.page.evaluate(() => window.preview.databaseFile.write(new Uint8Array(4096).fill(7)))
+    await app.page.evaluate(() =>
+      window.preview.databaseFile.write([{}], () => new Uint8Array(4096).fill(7)),
+    )
     await app.page.reload()
     await app.see("Couldn't open your cabinet")
     await look('database trouble')

@@ -11,16 +11,20 @@ export const defineTable = <Row extends Stored>(
   const columns = Object.keys(schema.entries)
   const placeholders = columns.map(() => '?')
   const putSql = `INSERT OR REPLACE INTO ${name} (${columns.join()}) VALUES (${placeholders.join()})`
+  const fields = columns.map(column =>
+    booleans.includes(column)
+      ? `'${column}', json(iif(${column}, 'true', 'false'))`
+      : `'${column}', ${column}`,
+  )
+  // One JSON text crosses from SQLite to JavaScript far faster than a hundred thousand cells do.
+  const readSql = `SELECT json_group_array(json_object(${fields.join()})) AS json FROM ${name}`
   const dropSql = `DELETE FROM ${name} WHERE id = ?`
 
   return {
     read: async (database: SqlDatabase): Promise<Row[]> => {
-      const rows: Stored[] = await database.query(`SELECT ${columns.join()} FROM ${name}`)
-      for (const row of rows) {
-        booleans.forEach(column => (row[column] = row[column] === 1))
-      }
+      const [result] = await database.query(readSql)
       // Rows were validated on their way in, and STRICT tables hold each column to its type.
-      return rows as Row[]
+      return JSON.parse(String(result?.json)) as Row[]
     },
     put: (row: Row): SqlStatement => ({
       sql: putSql,

@@ -11,6 +11,8 @@ export const searchableText = oncePerObject((medicine: Medicine) =>
   ].join('\n'),
 )
 
+const textsOf = oncePerObject((medicines: Medicine[]) => medicines.map(searchableText))
+
 const foldedLocation = oncePerObject((location: Location) => fold(location.name))
 
 export const searchMedicines = (
@@ -27,8 +29,10 @@ export const searchMedicines = (
       .filter(place => foldedLocation(place).includes(needle))
       .map(({ id }) => id),
   )
+  const texts = textsOf(medicines)
   return medicines.filter(
-    medicine =>
-      searchableText(medicine).includes(needle) || matchingPlaces.has(medicine.locationId),
+    (medicine, index) =>
+      texts[index]?.includes(needle) ||
+      (matchingPlaces.size > 0 && matchingPlaces.has(medicine.locationId)),
   )
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { type FlatList, Keyboard, StyleSheet } from 'react-native'
 import type { Medicine } from '@/entities/medicine'
 import { CardList, FLOATING_BUTTON_CLEARANCE } from '@/shared/ui'
@@ -16,11 +16,18 @@ const positionOf = (_: Medicine, index: number) => String(index)
 
 export const MedicineList = ({ medicines, header, whenEmpty, renderRow }: MedicineListProps) => {
   const list = useRef<FlatList<Medicine>>(null)
+  const [scrolled, setScrolled] = useState(false)
+
   useEffect(
     () =>
-      useBrowseStore.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
-    [],
+      useBrowseStore.subscribe(() => {
+        if (scrolled) {
+          list.current?.scrollToOffset({ offset: 0, animated: false })
+        }
+      }),
+    [scrolled],
   )
+
   return (
     <CardList
       ref={list}
@@ -29,6 +36,9 @@ export const MedicineList = ({ medicines, header, whenEmpty, renderRow }: Medici
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty}
+      // At the top, where searching happens, a keystroke redraws only the rows on the screen.
+      windowSize={scrolled ? 7 : 1}
+      onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
     />

@@ -37,9 +37,12 @@ export const useMedicineForm = (initialValues: Entry) => {
   const formik = useFormik<Entry>({
     initialValues,
     validate: entry => checkEntry(entry, today).errors,
+    // Formik's own validation is asynchronous, and would redraw the form twice more for each key.
+    validateOnChange: false,
     onSubmit: () => Promise.resolve(),
   })
-  const { values, errors, touched, submitCount } = formik
+  const { values, touched, submitCount } = formik
+  const { valid, errors } = checkEntry(values, today)
 
   const change = (fields: Partial<Entry>) => void formik.setValues({ ...values, ...fields })
   const focusFirstOf = (names: readonly TextFieldName[]) =>
@@ -69,8 +72,7 @@ export const useMedicineForm = (initialValues: Entry) => {
   /** Gives the valid entry, or shows the errors and moves to the first of them. */
   const submit = async (): Promise<ValidEntry | undefined> => {
     await formik.submitForm()
-    const { valid, errors: found } = checkEntry(values, today)
-    focusFirstOf(TEXT_FIELDS.filter(name => name in found))
+    focusFirstOf(TEXT_FIELDS.filter(name => name in errors))
     return valid
   }
 

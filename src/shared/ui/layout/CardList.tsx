@@ -8,11 +8,11 @@ interface CardListProps<Item> extends FlatListProps<Item> {
   ref?: Ref<FlatList<Item>>
 }
 
-/** Mounts about three screens of cards, however long the list is. */
+/** Mounts a few screens of cards, however long the list is. */
 export const CardList = <Item,>({ contentContainerStyle, ...props }: CardListProps<Item>) => (
   <FlatList
-    initialNumToRender={8}
-    windowSize={3}
+    initialNumToRender={7}
+    windowSize={5}
     keyboardShouldPersistTaps='handled'
     ItemSeparatorComponent={Gap}
     contentContainerStyle={[styles.content, contentContainerStyle]}
