@@ -21,10 +21,11 @@ test.each([
 })
 
 test.each([
-  ['missing', {}, 'local', 1],
-  ['corrupt', { [local.id]: 'not a picture' }, 'local', 1],
-  ['sound', { [local.id]: picture('incoming') }, 'incoming', 0],
-])("when the winner's photo is %s", async (_, photos, shows, skippedPhotos) => {
+  ['missing', {}, 'local'],
+  ['corrupt', { [local.id]: 'not a picture' }, 'local'],
+  ['sound', { [local.id]: picture('incoming') }, 'incoming'],
+])("when the winner's photo is %s", async (_, photos, shows) => {
+  const skippedPhotos = shows === 'local' ? 1 : 0
   const phone = await phoneHolding({ medicines: [local] }, { [local.id]: picture('local') })
   const winner = { ...local, photoPath: 'photos/x.jpg', updatedAt: '2027-01-03T00:00:00Z' }
 

@@ -54,6 +54,7 @@ test("each row that can't be read is named by its line and cause, and the rest i
     'C,,,maybe',
     'D,2,5,2028-01,no,shifted',
     'E'.repeat(101),
+    'Total,128',
   ]
   const { entries, unreadable } = await importSheet(lines.join('\n'))
   expect(entries).toHaveLength(1)
@@ -64,6 +65,7 @@ test("each row that can't be read is named by its line and cause, and the rest i
     '8: Requires prescription must be yes or no, not "maybe"',
     '9: It has more cells than there are headings',
     '10: Name can have at most 100 characters',
+    expect.stringContaining('11: "Total" looks like a total'),
   ])
 })
 

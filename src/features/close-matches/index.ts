@@ -1,1 +1,2 @@
+export { findCloseMatches } from './model/findCloseMatches'
 export { CloseMatches } from './ui/CloseMatches'

@@ -24,6 +24,7 @@ export const StockedCabinet = ({ onAdd, onOpen }: StockedCabinetProps) => {
   const soon = useWarningWindow()
   const rebuy = useRebuyList()
   const { query, status, withinChips, matches, hiddenByChips } = useBrowse(rebuy.packIds)
+  const closeMatches = matches.length === 0 ? findCloseMatches(withinChips, query) : []
   const selection = useSelection(matches)
 
   const rowProps = (medicine: Medicine) => ({
@@ -43,10 +44,9 @@ export const StockedCabinet = ({ onAdd, onOpen }: StockedCabinetProps) => {
 
   const whenEmpty = (
     <Column>
-      <NothingMatches hidden={hiddenByChips} />
+      <NothingMatches hidden={hiddenByChips} compact={closeMatches.length > 0} />
       <CloseMatches
-        medicines={withinChips}
-        query={query}
+        matches={closeMatches}
         renderRow={(medicine, reason) => (
           <MedicineRow {...rowProps(medicine)} note={reason} onPress={onOpen} />
         )}

@@ -40,6 +40,8 @@ export interface UnreadableRow {
   cause: string
 }
 
+const TOTAL_OR_RULE = /^(?:(?:grand |sub-?)?totals?:?|[`=_*~-]{3,})$/i
+
 const ROW_DEFAULTS: Entry = { ...BLANK_DRAFT, type: 'other', location: '' }
 
 /** Sorts a row's cells into what the Editor would be given, what has no field, and what is wrong. */
@@ -67,6 +69,10 @@ const interpret = (cells: string[], { headings, roles, settleDate }: RowContext)
   typed.type = readType(valueOf('type'))
   if (valueOf('type') && !typed.type) {
     flags.push(`Type: ${valueOf('type')}`)
+  }
+
+  if (!typed.type && TOTAL_OR_RULE.test(textOf('name'))) {
+    causes.push(`"${textOf('name')}" looks like a total or a dividing line, not a medicine`)
   }
 
   const amountCells = [valueOf('quantity'), valueOf('unit')] as const

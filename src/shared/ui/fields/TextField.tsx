@@ -31,7 +31,11 @@ export const TextField = ({ label, error, hint, trailing, inputRef, ...props }: 
 
   return (
     <Column gap='xs'>
-      <View style={[field.frame, focused && field.focused, error !== undefined && field.invalid]}>
+      {/* If the frame could be flattened, restyling it might remount the input and drop its focus. */}
+      <View
+        collapsable={false}
+        style={[field.frame, focused && field.focused, error !== undefined && field.invalid]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}

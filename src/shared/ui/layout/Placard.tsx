@@ -7,7 +7,7 @@ import { AppText } from '../basics/AppText'
 import { type Glyph, Icon } from '../basics/Icon'
 
 interface PlacardProps {
-  icon: Glyph
+  icon?: Glyph
   tone?: Tone
   title: string
   lines: (string | false)[]
@@ -20,9 +20,11 @@ export const Placard = ({ icon, tone = 'accent', title, lines, children }: Placa
   const backgroundColor = usePalette()[`${tone}Tint`]
   return (
     <View style={styles.placard}>
-      <View style={[styles.circle, { backgroundColor }]}>
-        <Icon glyph={icon} color={tone} size={48} />
-      </View>
+      {icon && (
+        <View style={[styles.circle, { backgroundColor }]}>
+          <Icon glyph={icon} color={tone} size={48} />
+        </View>
+      )}
       <Announced role='heading' variant='heading' style={styles.centred}>
         {title}
       </Announced>
