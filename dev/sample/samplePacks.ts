@@ -2,7 +2,7 @@ import type { Entry } from '@/entities/cabinet'
 import { type CalendarDay, shiftDay } from '@/shared/lib'
 import type { PackDesign } from './packPicture'
 
-export interface SamplePack extends Partial<Entry> {
+interface SamplePack extends Partial<Entry> {
   picture?: PackDesign
   reminder?: string
 }

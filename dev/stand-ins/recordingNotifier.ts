@@ -15,8 +15,6 @@ export interface NotifierState {
   calls: string[]
 }
 
-export type RecordingNotifier = ReturnType<typeof createRecordingNotifier>
-
 /** As on iOS, which keeps the soonest and drops the rest without a word. */
 const SYSTEM_LIMIT = 64
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { formatQuantity, stepQuantity, toDraft } from '@/entities/medicine'
+import { quantityLabel, stepQuantity, toDraft } from '@/entities/medicine'
 import { deleteLocation, renameLocation } from '@/features/manage-locations/model/changes'
 import { launchPhone } from '../support/phone'
 import { holds, textOf } from '../support/property'
@@ -44,7 +44,7 @@ describe('quantities', () => {
   })
 
   test('one of a unit is singular', () => {
-    expect([1, 2].map(amount => formatQuantity(amount, 'doses'))).toEqual(['1 dose', '2 doses'])
+    expect([1, 2].map(amount => quantityLabel(amount, 'doses'))).toEqual(['1 dose', '2 doses'])
   })
 
   test('a quantity is the same after being reopened and saved', () => {

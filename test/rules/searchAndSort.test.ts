@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { searchMedicines } from '@/features/browse-medicines/model/search'
+import { filterByQuery } from '@/features/browse-medicines/model/search'
 import { createSorter, SORT_ORDERS } from '@/features/browse-medicines/model/sort'
 import { findCloseMatches } from '@/features/close-matches/model/findCloseMatches'
 import { suggestProducts } from '@/features/edit-medicine/model/suggestProducts'
@@ -46,7 +46,7 @@ describe('search', () => {
     ...['LPH', 'beta ', 'gamma delta', 'stairs', 'kuche'].map(query => [query, ['Alpha']]),
     ...['alphabeta', 'alpha beta', 'alpha\nbeta', 'hidden'].map(query => [query, []]),
   ])('%j finds %j', (query, found) => {
-    expect(namesOf(searchMedicines(medicines, query, locations))).toEqual(found)
+    expect(namesOf(filterByQuery(medicines, query, locations))).toEqual(found)
   })
 })
 

@@ -1,4 +1,4 @@
 export { saveMedicine } from './model/saveMedicine'
 export { type EditorMode, startingEntry } from './model/startingEntry'
-export { useMedicineForm } from './model/useMedicineForm'
+export { useEntryForm } from './model/useEntryForm'
 export { MedicineFields } from './ui/MedicineFields'

@@ -1,4 +1,4 @@
-import { formatQuantity, type Medicine } from '@/entities/medicine'
+import { quantityLabel, type Medicine } from '@/entities/medicine'
 import { formatDay } from '@/shared/lib'
 import { Card, Fact } from '@/shared/ui'
 
@@ -20,7 +20,7 @@ export const FactsCard = ({ medicine }: { medicine: Medicine }) => (
     />
     <Fact label='Notes' value={medicine.notes} otherwise='None' />
     {medicine.lowMark !== null && (
-      <Fact label='Low mark' value={formatQuantity(medicine.lowMark, medicine.unit)} />
+      <Fact label='Low mark' value={quantityLabel(medicine.lowMark, medicine.unit)} />
     )}
     <Fact label='Added' value={formatDay(medicine.createdAt)} />
   </Card>

@@ -8,7 +8,7 @@ import {
   MedicineFields,
   saveMedicine,
   startingEntry,
-  useMedicineForm,
+  useEntryForm,
 } from '@/features/edit-medicine'
 import { useAction } from '@/shared/lib'
 import { Button, Column, ErrorText, Row, Screen, ScrollBody, useDiscardGuard } from '@/shared/ui'
@@ -32,7 +32,7 @@ interface PackEditorProps {
 export const PackEditor = (props: PackEditorProps) => {
   const { mode, source, location, onCancel, onSaved, onSavedForAnother } = props
   const { apply } = useKeeper()
-  const form = useMedicineForm(startingEntry(mode, location, source))
+  const form = useEntryForm(startingEntry(mode, location, source))
   const photo = usePhotoDraft(source?.photoPath ?? null)
   const guard = useDiscardGuard((form.dirty || photo.changed) && !photo.toCrop)
   const { run, error } = useAction()

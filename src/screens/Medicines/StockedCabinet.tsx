@@ -10,7 +10,7 @@ import {
   useBrowse,
 } from '@/features/browse-medicines'
 import { SelectionBar, useSelection } from '@/features/clear-out'
-import { CloseMatches } from '@/features/close-matches'
+import { CloseMatches, findCloseMatches } from '@/features/close-matches'
 import { ShareRebuyButton, useRebuyList } from '@/features/rebuy'
 import { Button, Column, FloatingButton, Screen } from '@/shared/ui'
 

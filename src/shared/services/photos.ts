@@ -20,7 +20,7 @@ export interface Square {
 }
 
 /** In whole pixels of the upright picture. The crop lies inside it. */
-export interface JpegRecipe {
+interface JpegRecipe {
   crop?: Square
   size: Size
   /** From 0 to 1. */

@@ -1,7 +1,7 @@
 import memoize from 'lodash-es/memoize'
 import { v4 as uuid } from 'uuid'
 import { effectiveExpiry, type Medicine } from '@/entities/medicine'
-import { cancelReminder, morningOf, type Reminder, warningDay } from '@/entities/reminder'
+import { asCancelled, morningOf, type Reminder, warningDay } from '@/entities/reminder'
 import type { Settings } from '@/entities/settings'
 import { type CalendarDay, toCalendarDay } from '@/shared/lib'
 import type { Cabinet, Changes, TableChanges } from '../model/cabinet'
@@ -65,7 +65,7 @@ export const deriveReminders = (
   if (rearmedIds.size + deletedIds.size > 0) {
     after.reminders.forEach(reminder => {
       if (deletedIds.has(reminder.medicineId)) {
-        put.push(cancelReminder(reminder))
+        put.push(asCancelled(reminder))
       } else if (reminder.kind === 'expiry' && rearmedIds.has(reminder.medicineId)) {
         drop.push(reminder.id)
       }

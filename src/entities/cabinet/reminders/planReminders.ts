@@ -1,6 +1,6 @@
 import memoize from 'lodash-es/memoize'
 import { effectiveExpiry } from '@/entities/medicine'
-import { cancelReminder, morningOf, nextMorningDay, type Reminder } from '@/entities/reminder'
+import { asCancelled, morningOf, nextMorningDay, type Reminder } from '@/entities/reminder'
 import { type CalendarDay, compareText, countOf, formatTime, toCalendarDay } from '@/shared/lib'
 import type { PendingNotification } from '@/shared/services'
 import type { Cabinet } from '../model/cabinet'
@@ -14,7 +14,7 @@ export interface PlannedNotification extends PendingNotification {
   reminders: Reminder[]
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** Every reminder, as it stands at this moment. */
   reminders: Reminder[]
   /** What the system should hold, soonest first. */
@@ -43,7 +43,7 @@ const catchUpWithClock = (cabinet: Cabinet, now: Date): Reminder[] => {
       return { ...reminder, state: 'fired' }
     }
     if (reminder.kind === 'expiry' && isExpiredOn(today, reminder, cabinet)) {
-      return cancelReminder(reminder)
+      return asCancelled(reminder)
     }
     return { ...reminder, fireAt: localMorning(nextDay), fireDay: reminder.fireDay && nextDay }
   })

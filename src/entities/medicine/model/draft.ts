@@ -52,7 +52,7 @@ export type MedicineDraft = v.InferInput<typeof draftSchema> &
   Pick<Medicine, 'purpose' | 'prescriptionNote' | 'friendLabel' | 'notes'> &
   Pick<Medicine, 'requiresPrescription' | 'fromFriend'>
 
-export type ValidDraft = v.InferOutput<typeof draftSchema>
+type ValidDraft = v.InferOutput<typeof draftSchema>
 
 export const BLANK_DRAFT: MedicineDraft = {
   name: '',

@@ -18,7 +18,7 @@ type Opening = Pick<Medicine, 'openedDate' | 'daysAfterOpening'>
 
 export const NO_EXPIRY: PrintedExpiry = { expiryDate: null, expiryMonthOnly: false }
 
-export type ExpiryStatus = 'expired' | 'expiringSoon' | 'ok' | 'unknown'
+type ExpiryStatus = 'expired' | 'expiringSoon' | 'ok' | 'unknown'
 
 /** The days that count as "soon", both ends included. */
 export interface WarningWindow {

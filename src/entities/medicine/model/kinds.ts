@@ -32,5 +32,5 @@ export const USUAL_UNIT: Record<MedicineType, Unit> = {
 export const typeLabel = (type: MedicineType): string => upperFirst(type)
 
 /** Without a thousands mark, so that the text reads back as the same number. */
-export const formatQuantity = (quantity: number, unit: Unit): string =>
+export const quantityLabel = (quantity: number, unit: Unit): string =>
   `${quantity} ${quantity === 1 ? unit.replace(/s$/, '') : unit}`

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-export const MAX_QUANTITY = 99_999
+const MAX_QUANTITY = 99_999
 
 /** Rids a sum of its floating-point dust: 1.1 − 1 is 0.1. */
 export const roundQuantity = (quantity: number): number => Math.round(quantity * 100) / 100

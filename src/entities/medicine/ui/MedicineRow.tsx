@@ -6,7 +6,7 @@ import { useServices } from '@/shared/services'
 import { createStyleHook } from '@/shared/theme'
 import { AppText, CardButton, Icon } from '@/shared/ui'
 import type { WarningWindow } from '../model/expiry'
-import { formatQuantity, typeLabel } from '../model/kinds'
+import { quantityLabel, typeLabel } from '../model/kinds'
 import type { Medicine } from '../model/medicine'
 import { storedPhoto } from '../model/photo'
 import { PackPhoto } from './PackPhoto'
@@ -30,7 +30,7 @@ export const MedicineRow = memo(function MedicineRow(props: MedicineRowProps) {
   const { id, name, type, quantity, unit, photoPath } = medicine
   const styles = useStyles()
   const { files } = useServices()
-  const facts = [typeLabel(type), locationName, formatQuantity(quantity, unit)].filter(Boolean)
+  const facts = [typeLabel(type), locationName, quantityLabel(quantity, unit)].filter(Boolean)
   const badges = badgesFor(medicine, soon).concat(note ? { label: note, tone: 'accent' } : [])
 
   return (

@@ -18,7 +18,7 @@ export const reminderSchema = v.object({
 
 export type Reminder = v.InferOutput<typeof reminderSchema>
 
-export const cancelReminder = (reminder: Reminder): Reminder => ({
+export const asCancelled = (reminder: Reminder): Reminder => ({
   ...reminder,
   state: 'cancelled',
   label: '',

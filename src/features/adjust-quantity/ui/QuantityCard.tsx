@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { reviseMedicines, useKeeper } from '@/entities/cabinet'
-import { draftSchema, formatQuantity, type Medicine, stepQuantity } from '@/entities/medicine'
+import { draftSchema, quantityLabel, type Medicine, stepQuantity } from '@/entities/medicine'
 import { CORNER } from '@/shared/config'
 import { createStyleHook } from '@/shared/theme'
 import {
@@ -27,7 +27,7 @@ export const QuantityCard = ({ medicine: { id, quantity, unit } }: { medicine: M
   const styles = useStyles()
   const { apply } = useKeeper()
   const [typing, setTyping] = useState(false)
-  const amount = formatQuantity(quantity, unit)
+  const amount = quantityLabel(quantity, unit)
   useAnnouncement(amount)
 
   // Steps from the stored quantity and not the shown one, so that quick taps all count.

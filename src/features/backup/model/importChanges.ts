@@ -2,13 +2,13 @@ import omitBy from 'lodash-es/omitBy'
 import { type Cabinet, type Change, type Changes, EMPTY_CABINET } from '@/entities/cabinet'
 import { createLocationResolver } from '@/entities/location'
 import { freshPhotoPath, type Medicine, type PhotoFiles } from '@/entities/medicine'
-import { cancelReminder, type Reminder } from '@/entities/reminder'
+import { asCancelled, type Reminder } from '@/entities/reminder'
 import type { Manifest } from './manifest'
 
 export type ImportMode = 'replace' | 'merge'
 
 /** By medicine id. */
-export type UnpackedPhotos = ReadonlyMap<string, PhotoFiles>
+type UnpackedPhotos = ReadonlyMap<string, PhotoFiles>
 
 /** What an import would do to the medicines. On Merge, a tie goes to the record on this phone. */
 export const compareWithBackup = ({ medicines }: Cabinet, manifest: Manifest, mode: ImportMode) => {
@@ -38,7 +38,7 @@ const incomingReminders = (cabinet: Cabinet, manifest: Manifest, now: Date): Rem
     const known = united.get(row.id) ?? cabinet.reminders.get(row.id)
     const reminder = { ...row, fireDay: null, notificationId: null }
     if (row.state === 'cancelled' && known?.state !== 'cancelled') {
-      united.set(row.id, cancelReminder(known ?? reminder))
+      united.set(row.id, asCancelled(known ?? reminder))
     } else if (!known) {
       united.set(
         row.id,

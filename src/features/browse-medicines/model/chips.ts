@@ -14,7 +14,7 @@ export const STATUS_CHIPS = [
   'To rebuy',
 ] as const
 
-export type StatusChip = (typeof STATUS_CHIPS)[number]
+type StatusChip = (typeof STATUS_CHIPS)[number]
 
 export interface Chips {
   status: StatusChip

@@ -15,7 +15,7 @@ const textsOf = oncePerObject((medicines: Medicine[]) => medicines.map(searchabl
 
 const foldedLocation = oncePerObject((location: Location) => fold(location.name))
 
-export const searchMedicines = (
+export const filterByQuery = (
   medicines: Medicine[],
   query: string,
   locations: Cabinet['locations'],

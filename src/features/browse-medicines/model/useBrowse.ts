@@ -4,7 +4,7 @@ import { useCabinet, useWarningWindow } from '@/entities/cabinet'
 import type { Medicine } from '@/entities/medicine'
 import { useBrowseStore } from './browseStore'
 import { filterByChips } from './chips'
-import { searchableText, searchMedicines } from './search'
+import { searchableText, filterByQuery } from './search'
 import { createSorter } from './sort'
 
 const FOLDED_PER_TICK = 250
@@ -39,11 +39,11 @@ export const useBrowse = (rebuyIds: ReadonlySet<string>) => {
     [all, status, type, soon, rebuyIds],
   )
   const matches = useMemo(
-    () => searchMedicines(withinChips, query, locations),
+    () => filterByQuery(withinChips, query, locations),
     [withinChips, query, locations],
   )
   const mayBeHidden = matches.length === 0 && withinChips.length < all.length
-  const hiddenByChips = mayBeHidden ? searchMedicines(all, query, locations).length : 0
+  const hiddenByChips = mayBeHidden ? filterByQuery(all, query, locations).length : 0
   useSearchWarmUp(all)
 
   return { query, status, withinChips, matches, hiddenByChips }

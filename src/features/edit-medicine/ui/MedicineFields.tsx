@@ -5,14 +5,14 @@ import { LocationSheet } from '@/entities/location'
 import { MEDICINE_TYPES, typeIcon, typeLabel, UNITS } from '@/entities/medicine'
 import { Column, PickerField, Row, SelectField, SwitchField, TextField } from '@/shared/ui'
 import type { EditorMode } from '../model/startingEntry'
-import type { MedicineForm } from '../model/useMedicineForm'
+import type { EntryForm } from '../model/useEntryForm'
 import { AlreadyExpired } from './AlreadyExpired'
 import { DateField } from './DateField'
 import { NameField } from './NameField'
 import { OptionalFields } from './OptionalFields'
 
 interface MedicineFieldsProps {
-  form: MedicineForm
+  form: EntryForm
   mode: EditorMode
 }
 

@@ -2,10 +2,10 @@ import { useState } from 'react'
 import { useCabinet } from '@/entities/cabinet'
 import { Chip, Column, Row, TextField } from '@/shared/ui'
 import { suggestProducts } from '../model/suggestProducts'
-import type { MedicineForm } from '../model/useMedicineForm'
+import type { EntryForm } from '../model/useEntryForm'
 
 interface NameFieldProps {
-  form: MedicineForm
+  form: EntryForm
   isNew: boolean
 }
 

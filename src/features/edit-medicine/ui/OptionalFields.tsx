@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { Button, Column, Section, TextField } from '@/shared/ui'
-import type { MedicineForm } from '../model/useMedicineForm'
+import type { EntryForm } from '../model/useEntryForm'
 import { DateField } from './DateField'
 
 /** Folded away until asked for or filled in, so that the form stays short. */
-export const OptionalFields = ({ form: { values, textField } }: { form: MedicineForm }) => {
+export const OptionalFields = ({ form: { values, textField } }: { form: EntryForm }) => {
   const [unfolded, setUnfolded] = useState(false)
   if (!unfolded && values.openedDate + values.daysAfterOpening + values.lowMark !== '') {
     setUnfolded(true)

@@ -8,7 +8,7 @@ import {
   effectiveExpiry,
   foldedName,
   formatEffectiveExpiry,
-  formatQuantity,
+  quantityLabel,
   type Medicine,
   StatusBadges,
 } from '@/entities/medicine'
@@ -40,7 +40,7 @@ export const OtherPacks = ({ medicine, onOpen, onAdd }: OtherPacksProps) => {
             <Column fill>
               <AppText variant='strong'>{locationNameOf(locations, pack) || 'No location'}</AppText>
               <AppText variant='small' color='secondary'>
-                {`${formatEffectiveExpiry(pack) || 'No date'} · ${formatQuantity(pack.quantity, pack.unit)}`}
+                {`${formatEffectiveExpiry(pack) || 'No date'} · ${quantityLabel(pack.quantity, pack.unit)}`}
               </AppText>
               <StatusBadges badges={badgesFor(pack, soon)} />
             </Column>

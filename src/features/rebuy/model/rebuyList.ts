@@ -4,7 +4,7 @@ import sumBy from 'lodash-es/sumBy'
 import {
   expiryStatus,
   foldedName,
-  formatQuantity,
+  quantityLabel,
   type Medicine,
   nameSortKey,
   roundQuantity,
@@ -38,6 +38,6 @@ export const formatRebuyList = (items: RebuyItem[]): string =>
     'To rebuy',
     ...sortBy(items, ({ product }) => nameSortKey(product)).map(
       ({ product: { name, unit }, left }) =>
-        `• ${name} (${left > 0 ? formatQuantity(left, unit) : 'none'} left)`,
+        `• ${name} (${left > 0 ? quantityLabel(left, unit) : 'none'} left)`,
     ),
   ].join('\n')

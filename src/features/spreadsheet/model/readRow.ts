@@ -35,7 +35,7 @@ export interface ReadableRow {
   flags: string[]
 }
 
-export interface UnreadableRow {
+interface UnreadableRow {
   line: number
   cause: string
 }

@@ -11,13 +11,13 @@ import { readDateColumn } from './dateColumn'
 import { DATE_FIELDS, readRow, type RowContext } from './readRow'
 import type { Sheet } from './sheet'
 
-export interface SheetChoices {
+interface SheetChoices {
   roles: ColumnRole[]
   dateOrder?: DateOrder
 }
 
 /** A date that the sheet gives no clue to. The answer holds for the whole file. */
-export interface DateQuestion {
+interface DateQuestion {
   cell: string
   readings: DateReading[]
 }

@@ -1,4 +1,4 @@
-import { formatQuantity } from '@/entities/medicine'
+import { quantityLabel } from '@/entities/medicine'
 import { countOf, formatCount } from '@/shared/lib'
 import { Announced, AppText, Button, Column, ErrorText, ScrollBody } from '@/shared/ui'
 import type { SheetPlan } from '../model/useSheetPlan'
@@ -59,7 +59,7 @@ export const SheetPreview = ({ plan, error, onImport }: SheetPreviewProps) => {
             tone='warning'
             rows={newRows.filter(({ flags }) => flags.length > 0)}
             noteOn={({ flags, entry: { type, quantity, unit } }) =>
-              `"${flags.join('" and "')}" is kept in the notes. Saved as ${type}, ${formatQuantity(quantity, unit)}.`
+              `"${flags.join('" and "')}" is kept in the notes. Saved as ${type}, ${quantityLabel(quantity, unit)}.`
             }
           />
           <FirstRows rows={newRows} />

@@ -5,7 +5,7 @@ import { AppText } from './AppText'
 import { type Glyph, Icon } from './Icon'
 import { Touchable, type TouchableProps } from './Touchable'
 
-export interface ButtonProps extends TouchableProps {
+interface ButtonProps extends TouchableProps {
   label: string
   variant?: 'filled' | 'outlined' | 'plain'
   destructive?: boolean

@@ -26,10 +26,10 @@ const TEXT_FIELDS = [
   'lowMark',
 ] as const
 
-export type TextFieldName = (typeof TEXT_FIELDS)[number]
-export type MedicineForm = ReturnType<typeof useMedicineForm>
+type TextFieldName = (typeof TEXT_FIELDS)[number]
+export type EntryForm = ReturnType<typeof useEntryForm>
 
-export const useMedicineForm = (initialValues: Entry) => {
+export const useEntryForm = (initialValues: Entry) => {
   const today = useCabinet(state => state.today)
   const [refFor] = useState(() => memoize((_: TextFieldName) => createRef<TextInput>()))
   const [unitIsChosen, setUnitIsChosen] = useState(initialValues.name !== '')
