@@ -21,7 +21,8 @@ export default defineConfig({
     actionTimeout: 20_000,
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    // Without --force, Vite finds a newly imported library only mid-test, and reloads the page.
+    command: `npm run dev -- --port ${port} --strictPort --force`,
     url: `http://127.0.0.1:${port}`,
     reuseExistingServer: !process.env.CI,
   },

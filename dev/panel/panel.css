@@ -24,6 +24,11 @@
     border-radius: 28px;
   }
 
+  /* A mouse can't swipe the chips. */
+  #app div:has(> div > [aria-label^='Filter by']) {
+    scrollbar-width: thin !important;
+  }
+
   #panel {
     position: absolute;
     inset: 0 auto 0 calc(100% + 40px);

@@ -23,9 +23,8 @@ test('the list keeps its place behind Detail', async ({ app, page }) => {
 test('a sheet closes on a tap outside it, and on a pull down', async ({ app, page }) => {
   await app.startWithSample()
   await app.tap(/^Sort/)
-  await app.control('Name', 'radio').hover()
-  await page.mouse.click(200, 150)
-  await expect(page.getByRole('dialog')).toBeHidden()
+  await page.getByRole('dialog').click({ position: { x: 200, y: 150 } })
+  await expect(page.locator('[aria-modal]')).toBeHidden()
 
   await app.tap(/^Sort/)
   await app.control('Name', 'radio').hover()

@@ -168,6 +168,7 @@ const survive = async steps => {
       expectNoOrphans(phone)
     }
   }
+  phone.repository.close()
 }
 
 test('any sequence of operations, faults and restarts loses nothing that was acknowledged', () => {

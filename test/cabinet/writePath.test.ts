@@ -85,7 +85,13 @@ test.each([
   [
     'Thrown away',
     markThrownAway,
-    { quantity: 0, expiryDate: null, expiryMonthOnly: false, openedDate: null },
+    {
+      quantity: 0,
+      expiryDate: null,
+      expiryMonthOnly: false,
+      openedDate: null,
+      daysAfterOpening: null,
+    },
   ],
 ])('%s changes every chosen pack in one transaction', async (_, change, result) => {
   const phone = await launchPhone({ realSql: true })

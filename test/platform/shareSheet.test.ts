@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import Share from 'react-native-share'
 import { shareSheet } from '@/platform/shareSheet'
 
@@ -12,11 +13,12 @@ describe.each([
   ],
 ])('%s', (method, args, content) => {
   test.each([
-    [{ success: true }, 'shared'],
-    [{ success: true, message: 'com.apple.UIKit.activity.Mail' }, 'shared'],
-    [{ success: false, dismissedAction: true, message: 'CANCELED' }, 'cancelled'],
-    [{ success: false, dismissedAction: true, message: '' }, 'cancelled'],
-  ])('%j is %s', async (result, outcome) => {
+    ['android', { success: true }, 'shared'],
+    ['ios', { success: true, message: 'com.apple.UIKit.activity.Mail' }, 'shared'],
+    ['android', { success: false, dismissedAction: true, message: 'CANCELED' }, 'unknown'],
+    ['ios', { success: false, dismissedAction: true, message: '' }, 'cancelled'],
+  ])('on %s, %j is %s', async (system, result, outcome) => {
+    jest.replaceProperty(Platform, 'OS', system)
     Share.open.mockResolvedValue(result)
     expect(await shareSheet[method](...args)).toBe(outcome)
     expect(Share.open).toHaveBeenLastCalledWith({ ...content, failOnCancel: false })

@@ -62,7 +62,7 @@ describe.each(ZONES)('in %s', zone => {
   test.each([
     [
       'March 2027',
-      '03/27|0327|3.2027|2027-03|EXP MAR 2027|Mar-27|03-2027|Exp. 03 / 2027|use by: march 2027|2027 MAR|MAR27|０３/２７',
+      '03/27|0327|3.2027|2027-03|EXP MAR 2027|Mar-27|03-2027|Exp. 03 / 2027|use by: march 2027|2027 MAR|MAR27|Mrz 27|März 2027|０３/２７',
     ],
     [
       '15 March 2027',
@@ -88,6 +88,7 @@ test.each([
 test.each([
   ['31/02/2027', 'February 2027 has no day 31'],
   ['02/29/2027', 'February 2027 has no day 29'],
+  ['31/02/27', 'February 2027 has no day 31'],
   ['13/27', 'There is no month 13'],
   ['Mzr 2027', 'There is no month mzr'],
   ['03/0227', 'The year 0227'],

@@ -146,6 +146,8 @@ describe('close matches', () => {
     ['ibuprophen 400', ['Ibuprofen 400']],
     ['200 ibuprofen', ['Ibuprofen 200mg']],
     ['2.5 bisoprolol', ['Bisoprolol 2,5 mg']],
+    ['ibuprofen400', ['Ibuprofen 400']],
+    ['nasalspray', ['Nasal spray']],
     ['spray nazal', ['Nasal spray']],
     ...[
       'prednisone',

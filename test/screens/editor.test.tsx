@@ -132,6 +132,16 @@ describe('a second pack gets what describes the product and nothing of the old p
   })
 })
 
+test("a suggested name leaves the user's own words", async () => {
+  await openApp([FULL_ENTRY])
+  await tap('Add medicine')
+  await type('Purpose', 'Mine')
+  await settled(() => fireEvent(field('Purpose'), 'blur'))
+  await type('Name', 'eos')
+  await tap(/^Fill in/)
+  expect(field('Purpose')).toHaveDisplayValue('Mine')
+})
+
 describe('the photo', () => {
   test.each([
     ['replaced', phone => takePhoto(phone, 'new')],

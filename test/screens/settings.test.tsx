@@ -3,7 +3,7 @@ import { control, field, openApp, settled, tap, type } from '../support/renderAp
 
 const openSettings = async (medicines?) => {
   const phone = await openApp(medicines)
-  await tap('Settings', 'tab')
+  await tap('Settings')
   return phone
 }
 
@@ -17,7 +17,7 @@ test('the warning window is checked, and moves the badges', async () => {
   }
   await type('Days', '60')
   await tap('Save')
-  await tap('Medicines', 'tab')
+  await tap('Medicines')
   expect(screen.getByText('50 days left')).toBeVisible()
 })
 
@@ -62,6 +62,18 @@ test('the export row gives the last export, and owns up to a missing photo', asy
   await tap(/^Export backup/)
   expect(screen.getByText(/Last export: 7 January 2027 at 12:00/)).toBeVisible()
   expect(screen.getByText(/Exported without 1 photo/)).toBeVisible()
+})
+
+test.each([
+  ['Yes', /Last export: 7 January/],
+  ['No', /Last export: never/],
+])("when the phone can't tell whether a backup was shared, %s decides", async (answer, status) => {
+  const phone = await openSettings([{}])
+  phone.shareOutcome = 'unknown'
+  await tap(/^Export backup/)
+  await tap(answer)
+  expect(screen.getByText(status)).toBeVisible()
+  expect(phone.temporaryFiles()).toEqual(phone.shared)
 })
 
 test('Delete all data waits for the word DELETE', async () => {

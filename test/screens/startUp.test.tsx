@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { NewerDatabaseError } from '@/entities/cabinet'
 import { createPhone } from '../support/phone'
-import { control, openApp, renderApp, settled, tap } from '../support/renderApp'
+import { control, openApp, renderApp, settled, tap, type } from '../support/renderApp'
 
 test('the notice is shown once', async () => {
   const phone = createPhone()
@@ -56,9 +56,21 @@ describe('a tap on a notification', () => {
     expect(screen.getByRole('heading', { name: 'Zinc' })).toBeVisible()
   })
 
+  test('closes an open form first, with the usual question', async () => {
+    const phone = await openApp([{ name: 'Zinc', expiry: '2027-12' }])
+    await tap('Add medicine')
+    await type('Name', 'Half typed')
+    await settled(() => pressFirst(phone))
+    await tap('Discard')
+    expect(screen.getByRole('heading', { name: 'Zinc' })).toBeVisible()
+
+    await tap('Back')
+    expect(screen.getByText('1 medicine')).toBeVisible()
+  })
+
   test('opens the list when it stands for several', async () => {
     const phone = await openApp([{ expiry: '2027-12' }, { expiry: '2027-12' }])
-    await tap('Settings', 'tab')
+    await tap('Settings')
     await tap(/^Manage locations/)
     await settled(() => pressFirst(phone))
     expect(screen.getByText('2 medicines')).toBeVisible()

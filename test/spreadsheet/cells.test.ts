@@ -33,6 +33,8 @@ test.each([
   ['Qty', '500 мг', { quantity: '1', notes: 'Quantity: 500 мг' }],
   ['Qty', '5 mg/ml', { quantity: '1', notes: 'Quantity: 5 mg/ml' }],
   ['Qty;Unit', '500;mg', { quantity: '1', notes: 'Quantity: 500 mg' }],
+  ['Qty', '20 (2 strips)', { quantity: '20', notes: 'Quantity: 20 (2 strips)' }],
+  ['Rx', 'ask', { requiresPrescription: false, notes: 'Rx: ask' }],
   ['Type', 'Ointment', { type: 'other', notes: 'Type: Ointment' }],
 ])('%s "%s" is flagged and kept in the notes', async (heading, cell, fields) => {
   const { entries, added } = await importSheet(sheetOf(heading, [cell]))
@@ -45,6 +47,13 @@ test('a column that feeds no field goes into the notes', async () => {
   expect(entries).toMatchObject([
     { quantity: '1', notes: 'Mine\nAmount (mg): 500\nColumn 4: loose' },
   ])
+})
+
+test('a mistyped date is no clue to the others', async () => {
+  const cells = ['15/03/28', '31/04/27', '30/06/26']
+  const { entries, unreadable } = await importSheet(sheetOf('Expiry', cells), { dateOrder: 'dmy' })
+  expect(entries.map(({ expiry }) => expiry)).toEqual(['15 March 2028', '30 June 2026'])
+  expect(unreadable[0].cause).toContain('April 2027 has no day 31')
 })
 
 describe('03/04/2027', () => {

@@ -13,5 +13,7 @@ export const createRepositoryOn = disk => {
     read: () => ({ snapshot: disk.contents.get(path), since: [] }),
     write: (_, takeSnapshot) => disk.write(path, takeSnapshot()),
   }
-  return createSqlRepository(async () => openSqlJs(await loadSqlJs(), file))
+  let database
+  const open = async () => (database = openSqlJs(await loadSqlJs(), file))
+  return { ...createSqlRepository(open), close: () => database.close() }
 }

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import Bell from 'lucide-react-native/icons/bell'
 import PillBottle from 'lucide-react-native/icons/pill-bottle'
 import Settings from 'lucide-react-native/icons/settings'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { CORNER, SPACE, type TabRoutes } from '@/shared/config'
 import { createStyleHook } from '@/shared/theme'
 import { AppText, type Glyph, Icon, Touchable } from '@/shared/ui'
@@ -20,7 +20,8 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
         return (
           <Touchable
             key={name}
-            role='tab'
+            // VoiceOver has no trait for a tab, and would read it as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={selected}
             style={styles.tab}
             onPress={() => navigation.navigate(name)}

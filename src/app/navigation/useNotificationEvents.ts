@@ -1,4 +1,4 @@
-import { type NavigationContainerRef, StackActions } from '@react-navigation/native'
+import { CommonActions, type NavigationContainerRef, StackActions } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useKeeper } from '@/entities/cabinet'
 import { clearFilters } from '@/features/browse-medicines'
@@ -22,7 +22,10 @@ export const useNotificationEvents = (
         reminder => reminder.notificationId === notificationId,
       )
       if (first && !second) {
-        navigation.dispatch(StackActions.push('Detail', { id: first.medicineId }))
+        // Closes any form first, which would otherwise save over what is changed on Detail.
+        const tabs = { name: 'Tabs', key: navigation.getRootState()?.routes[0]?.key }
+        const detail = { name: 'Detail', params: { id: first.medicineId } }
+        navigation.dispatch(CommonActions.reset({ routes: [tabs, detail] }))
       } else {
         clearFilters()
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Medicines' }))

@@ -76,7 +76,7 @@ export const PackEditor = (props: PackEditorProps) => {
         >
           <ScrollBody footer={footer}>
             <PhotoField draft={photo} />
-            <MedicineFields form={form} mode={mode} />
+            <MedicineFields form={form} mode={mode} autoFocus={!photo.touched} />
           </ScrollBody>
         </Screen>
       </Column>

@@ -9,6 +9,17 @@ export const fold = (text: string): string =>
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim()
 
+/**
+ * Puts b6 before b12 under a plain string comparison. A collator would too, but on Android each
+ * of its comparisons is a call into Java.
+ */
+export const sortKeyOf = (folded: string): string =>
+  folded.replace(
+    /(\d+)(?:[.,](\d+))?/g,
+    (_, whole: string, decimals?: string) =>
+      whole.padStart(9, '0') + (decimals ? `.${decimals}` : ''),
+  )
+
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0)
 
 const numberFormat = new Intl.NumberFormat('en')

@@ -9,7 +9,8 @@ export interface Flags {
   clear(): Promise<void>
 }
 
-export type ShareOutcome = 'shared' | 'cancelled'
+/** Android gives `unknown` for a cancel, and also for a receiving app that reports nothing back. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown'
 
 export interface ShareSheet {
   shareText(text: string): Promise<ShareOutcome>

@@ -19,6 +19,7 @@ export const LIGHT_PALETTE = {
   warning: '#A26100',
   warningTint: '#FFF3E0',
   divider: '#E0E0E0',
+  chipBorder: '#E0E0E0',
   border: '#919191',
   shadow: 'rgba(0, 0, 0, 0.07)',
   backdrop: 'rgba(0, 0, 0, 0.5)',
@@ -47,6 +48,7 @@ export const DARK_PALETTE: Palette = {
   warning: '#FF9800',
   warningTint: '#3F2E16',
   divider: '#333333',
+  chipBorder: '#4D4D4D',
   border: '#737373',
   shadow: 'rgba(0, 0, 0, 0.3)',
 }

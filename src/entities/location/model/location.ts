@@ -1,6 +1,7 @@
+import sortBy from 'lodash-es/sortBy'
 import { v4 as uuid } from 'uuid'
 import * as v from 'valibot'
-import { compareText, fold, textSchema } from '@/shared/lib'
+import { fold, sortKeyOf, textSchema } from '@/shared/lib'
 
 /** A blank name stands for no location. */
 export const optionalLocationNameSchema = textSchema('Location', 50)
@@ -19,7 +20,7 @@ export const locationKey = (name: string): string =>
   name.toUpperCase().toLowerCase().normalize('NFC').replace(/\s+/g, ' ').trim()
 
 export const sortLocations = (locations: Iterable<Location>): Location[] =>
-  [...locations].sort((a, b) => compareText(fold(a.name), fold(b.name)))
+  sortBy([...locations], ({ name }) => sortKeyOf(fold(name)))
 
 /** Turns names into ids, and collects in `created` the locations that did not exist yet. */
 export const createLocationResolver = (existing: ReadonlyMap<string, Location>) => {

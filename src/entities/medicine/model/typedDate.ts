@@ -5,6 +5,7 @@ import { setDate } from 'date-fns/setDate'
 import uniqBy from 'lodash-es/uniqBy'
 import { fold, formatMonth, toCalendarDay } from '@/shared/lib'
 import { formatPrintedExpiry, type PrintedExpiry } from './expiry'
+import { inEnglish } from './monthNames'
 
 /** The order in which day, month and year are written. */
 export type DateOrder = 'my' | 'ym' | 'dmy' | 'mdy' | 'ymd'
@@ -36,13 +37,15 @@ const cutsOf = (text: string): string[][] => {
       .replace(LEAD_IN, '')
       .replace(TIME_OF_DAY, '$1')
       .replace(/(\d)(?:st|nd|rd|th)\b(?: of)?/, '$1')
-      .replace(/sept(?!e)/, 'sep')
       .match(/\d+|[^\d\s.,:/\\'\-–—−]+/g) ?? []
   if (parts.length > 1) {
     return [parts]
   }
   return DIGIT_RUNS.map(run => run.exec(parts.join(''))?.slice(1) ?? [])
 }
+
+const isReading = (result: DateReading | string | null) =>
+  typeof result === 'object' && result !== null
 
 /** A reading, the reason why there is none, or null when the parts don't have that shape at all. */
 const readAs = (parts: string[], order: DateOrder): DateReading | string | null => {
@@ -55,11 +58,15 @@ const readAs = (parts: string[], order: DateOrder): DateReading | string | null 
   if (!hasShape) {
     return null
   }
+  // 31/02/27 is a slip, not 27 February 2031: a short year in front is only ever a second reading.
+  if (order === 'ymd' && year.length === 2 && !isReading(readAs(parts, 'dmy'))) {
+    return null
+  }
   if (!/^(?:19|20|21)?\d\d$/.test(year)) {
     return `The year ${year} is not between 1900 and 2199`
   }
   const pattern = `${/\d/.test(month) ? 'M' : 'MMMM'} ${'y'.repeat(year.length)}`
-  const first = parse(`${month} ${year}`, pattern, CENTURY_PIVOT)
+  const first = parse(`${inEnglish(month)} ${year}`, pattern, CENTURY_PIVOT)
   if (!isValid(first)) {
     return `There is no month ${month}`
   }
@@ -78,7 +85,7 @@ export const readTypedDate = (text: string): { readings: DateReading[]; problem:
   // For 02/31/2027, the missing day is a likelier cause than a 31st month.
   const likeliest = problems.find(problem => problem.includes('no day')) ?? problems[0]
   return {
-    readings: results.filter(result => typeof result === 'object' && result !== null),
+    readings: results.filter(isReading),
     problem: likeliest ?? HOW_TO_TYPE,
   }
 }

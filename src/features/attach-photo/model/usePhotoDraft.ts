@@ -19,11 +19,13 @@ export const usePhotoDraft = (startingPath: string | null) => {
   const [starting] = useState(() => (startingPath ? storedPhoto(files, startingPath) : null))
   const [photo, setPhoto] = useState<PhotoFiles | null>(starting)
   const [toCrop, setToCrop] = useState<Picture>()
+  const [touched, setTouched] = useState(false)
   const [denied, setDenied] = useState<PhotoOrigin>()
   const { run, busy, error } = useAction("Couldn't use that picture. Try another one.")
 
   const pick = (origin: PhotoOrigin) =>
     run(async () => {
+      setTouched(true)
       const result = await photoSource.pick(origin)
       setDenied(result.outcome === 'denied' ? origin : undefined)
       if (result.outcome === 'unavailable') {
@@ -58,6 +60,7 @@ export const usePhotoDraft = (startingPath: string | null) => {
   return {
     photo,
     changed: photo !== starting,
+    touched,
     toCrop,
     denied,
     busy,

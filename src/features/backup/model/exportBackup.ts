@@ -43,11 +43,12 @@ export const exportBackup = async (job: BackupJob) => {
     return missing
   })
 
-  const shared = (await shareSheet.shareFile(zipPath, 'application/zip')) === 'shared'
-  await bestEffort(
-    shared
-      ? job.keeper.apply(changeSettings({ lastExportAt: now.toISOString() }))
-      : files.remove(zipPath),
-  )
-  return { shared, missingPhotos }
+  const outcome = await shareSheet.shareFile(zipPath, 'application/zip')
+  const recordExport = () => job.keeper.apply(changeSettings({ lastExportAt: now.toISOString() }))
+  if (outcome === 'shared') {
+    await bestEffort(recordExport())
+  } else if (outcome === 'cancelled') {
+    await bestEffort(files.remove(zipPath))
+  }
+  return { outcome, missingPhotos, recordExport }
 }

@@ -62,10 +62,16 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACE.xs,
     maxWidth: '100%',
-    paddingHorizontal: 12,
+    alignItems: 'center',
+    paddingHorizontal: 6,
     paddingVertical: 10,
     borderRadius: CORNER.card,
   },
-  wide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: SPACE.sm },
+  wide: {
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: SPACE.sm,
+    paddingHorizontal: 12,
+  },
   label: { flexShrink: 1 },
 })

@@ -13,4 +13,9 @@ export const moveMedicines =
 
 /** Leaves an empty, undated record, which is what puts a product on the list to rebuy. */
 export const markThrownAway = (ids: string[]): Change =>
-  reviseMedicines(ids, () => ({ quantity: 0, ...NO_EXPIRY, openedDate: null }))
+  reviseMedicines(ids, () => ({
+    quantity: 0,
+    ...NO_EXPIRY,
+    openedDate: null,
+    daysAfterOpening: null,
+  }))

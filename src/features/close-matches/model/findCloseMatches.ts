@@ -24,6 +24,11 @@ const mayBeMisspelt = (word: string) => word.length >= 5 && !/\d/.test(word)
 const editsBetween = (typed: string, word: string): number =>
   mayBeMisspelt(typed) && mayBeMisspelt(word) ? distance(bySound(typed), bySound(word)) : Infinity
 
+/** "eyedrops" and "ibuprofen200", but never two numbers run together. */
+const lacksSpace = (typed: string, words: string[]) =>
+  typed.length >= 5 &&
+  words.some((word, index) => /\D$/.test(word) && word + words[index + 1] === typed)
+
 /** One edit in the whole name at most: two would take prednisone to prednisolone. */
 const reasonFor = (typedWords: string[], words: string[]): CloseMatch['reason'] | null => {
   const unused = [...words]
@@ -39,7 +44,9 @@ const reasonFor = (typedWords: string[], words: string[]): CloseMatch['reason'] 
     typed => !take(word => editsBetween(typed, word) === 0),
   )
   const isClose =
-    edited === undefined || (others.length === 0 && take(word => editsBetween(edited, word) === 1))
+    edited === undefined ||
+    (others.length === 0 &&
+      (take(word => editsBetween(edited, word) === 1) || lacksSpace(edited, words)))
   return isClose ? 'Similar spelling' : null
 }
 
@@ -48,7 +55,9 @@ const quickTestFor = (typedWords: string[]) => {
   const pieces = typedWords.map(typed => {
     const sound = bySound(typed)
     const middle = Math.floor(sound.length / 2)
-    return mayBeMisspelt(typed) ? [sound.slice(0, middle), sound.slice(middle)] : sound.split('.')
+    return mayBeMisspelt(typed)
+      ? [sound.slice(0, middle), sound.slice(middle)]
+      : (sound.match(/\d+|[^\d.]+/g) ?? [])
   })
   const patterns = pieces.map(
     halves => new RegExp(halves.map(escapeRegExp).join('|').replaceAll('f', '(?:f|ph)')),

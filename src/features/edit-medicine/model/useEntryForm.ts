@@ -1,5 +1,6 @@
 import { useFormik } from 'formik'
 import memoize from 'lodash-es/memoize'
+import pick from 'lodash-es/pick'
 import { createRef, useState } from 'react'
 import type { TextInput } from 'react-native'
 import { checkEntry, type Entry, useCabinet, type ValidEntry } from '@/entities/cabinet'
@@ -34,6 +35,8 @@ export const useEntryForm = (initialValues: Entry) => {
   const [refFor] = useState(() => memoize((_: TextFieldName) => createRef<TextInput>()))
   const [unitIsChosen, setUnitIsChosen] = useState(initialValues.name !== '')
 
+  const [typingIn, setTypingIn] = useState<TextFieldName>()
+
   const formik = useFormik<Entry>({
     initialValues,
     validate: entry => checkEntry(entry, today).errors,
@@ -51,15 +54,16 @@ export const useEntryForm = (initialValues: Entry) => {
       .find(Boolean)
       ?.focus()
 
-  /** Leaving a field empty is not a mistake until Save. */
+  /** Half-typed text is not a mistake until the user moves on, nor an empty field until Save. */
   const errorOf = (name: TextFieldName) =>
-    submitCount > 0 || (touched[name] && values[name] !== '') ? errors[name] : undefined
+    submitCount > 0 || (name !== typingIn && values[name] !== '') ? errors[name] : undefined
 
   const textField = (name: TextFieldName): Omit<TextFieldProps, 'label'> => ({
     inputRef: refFor(name),
     value: values[name],
     error: errorOf(name),
     onChangeText: text => change({ [name]: text }),
+    onFocus: () => setTypingIn(name),
     onBlur: () => void formik.setFieldTouched(name, true, false),
     ...(name !== 'notes' &&
       name !== 'lowMark' && {
@@ -90,7 +94,8 @@ export const useEntryForm = (initialValues: Entry) => {
     },
     chooseProduct: (product: Medicine) => {
       setUnitIsChosen(true)
-      change(productDraft(product))
+      const ownWords = TEXT_FIELDS.filter(name => touched[name] && values[name] !== '')
+      change({ ...productDraft(product), ...pick(values, ownWords), name: product.name })
       focusFirstOf(['expiry'])
     },
   }

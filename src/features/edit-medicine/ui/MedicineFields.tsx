@@ -14,22 +14,24 @@ import { OptionalFields } from './OptionalFields'
 interface MedicineFieldsProps {
   form: EntryForm
   mode: EditorMode
+  /** iOS acts on this again each time that the form comes out of hiding. */
+  autoFocus: boolean
 }
 
-export const MedicineFields = ({ form, mode }: MedicineFieldsProps) => {
+export const MedicineFields = ({ form, mode, autoFocus }: MedicineFieldsProps) => {
   const { values, change, textField } = form
   const locations = useSortedLocations()
   const [pickingLocation, setPickingLocation] = useState(false)
 
   return (
     <>
-      <NameField form={form} isNew={mode === 'new'} />
+      <NameField form={form} isNew={mode === 'new'} autoFocus={autoFocus && mode === 'new'} />
       <Column gap='xs'>
         <DateField
           allowMonth
           label='Expiration date'
           placeholder='MM/YYYY'
-          autoFocus={mode === 'anotherPack'}
+          autoFocus={autoFocus && mode === 'anotherPack'}
           {...textField('expiry')}
         />
         <AlreadyExpired entry={values} />

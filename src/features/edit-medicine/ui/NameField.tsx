@@ -7,9 +7,10 @@ import type { EntryForm } from '../model/useEntryForm'
 interface NameFieldProps {
   form: EntryForm
   isNew: boolean
+  autoFocus: boolean
 }
 
-export const NameField = ({ form, isNew }: NameFieldProps) => {
+export const NameField = ({ form, isNew, autoFocus }: NameFieldProps) => {
   const medicines = useCabinet(state => state.medicines)
   const [chosenName, setChosenName] = useState<string>()
   const { name } = form.values
@@ -17,7 +18,12 @@ export const NameField = ({ form, isNew }: NameFieldProps) => {
 
   return (
     <Column>
-      <TextField label='Name' autoFocus={isNew} autoCorrect={false} {...form.textField('name')} />
+      <TextField
+        label='Name'
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        {...form.textField('name')}
+      />
       <Row wrap gap='xs'>
         {suggestions.map(product => (
           <Chip

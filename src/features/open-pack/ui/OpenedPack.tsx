@@ -30,7 +30,9 @@ export const OpenedPack = ({ medicine }: { medicine: Medicine }) => {
 
   const revise = (revision: Partial<Medicine>) => apply(reviseMedicines([id], () => revision))
   const handleOpened = () =>
-    revise({ openedDate: today }).then(() => setAskingDays(daysAfterOpening === null), toastFailure)
+    daysAfterOpening === null
+      ? setAskingDays(true)
+      : revise({ openedDate: today }).catch(toastFailure)
 
   return (
     <>
@@ -52,12 +54,11 @@ export const OpenedPack = ({ medicine }: { medicine: Medicine }) => {
       {askingDays && (
         <PromptDialog
           title='How long does it keep once opened?'
-          message='If the pack gives a number of days, copy it here.'
+          message='If the pack gives a number of days, copy it here. If not, leave this empty.'
           label='Days after opening'
-          cancelLabel='Not now'
           keyboard={{ inputMode: 'numeric' }}
           schema={draftSchema.entries.daysAfterOpening}
-          onSubmit={days => revise({ daysAfterOpening: days })}
+          onSubmit={days => revise({ openedDate: openedDate ?? today, daysAfterOpening: days })}
           onClose={() => setAskingDays(false)}
         />
       )}

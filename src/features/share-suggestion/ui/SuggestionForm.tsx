@@ -12,7 +12,7 @@ export const SuggestionForm = () => {
   const suggestion = text.trim()
   const { discardPrompt } = useDiscardGuard(suggestion !== '' && suggestion !== sharedText)
 
-  // The text stays afterwards: on Android "shared" only means that an app was chosen.
+  // The text stays afterwards: the other app may yet fail to send it.
   const handleShare = () =>
     run(async () => {
       if (suggestion === '') {

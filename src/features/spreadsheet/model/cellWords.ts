@@ -19,8 +19,8 @@ export const meansNothing = (cell: string): boolean =>
   /^(?:[-–—?]*|#?n\/?a|n\.a\.|none|null|unknown)$/i.test(cell)
 
 export const readYesOrNo = vocabulary([
-  ...wordsFor(true, 'yes y x true 1 on ✓ ✔ ja oui si да wahr vrai'),
-  ...wordsFor(false, 'no n false 0 off nein non нет falsch faux'),
+  ...wordsFor(true, 'yes y x rx true 1 on ✓ ✔ ja oui si да wahr vrai'),
+  ...wordsFor(false, 'no n otc false 0 off nein non нет falsch faux'),
 ])
 
 export const readType = vocabulary<MedicineType>([
@@ -42,6 +42,7 @@ export const isCountable = vocabulary(
   wordsFor(
     true,
     'tablet tab capsule cap caplet pill lozenge patch plaster suppository suppositories sachet ' +
-      'strip blister pack packet box bottle tube jar can vial ampoule pen syringe inhaler spray',
+      'strip blister pack packet box bottle tube jar can vial ampoule pen syringe inhaler spray ' +
+      'left remaining comprime gelule tablette tabletten kapsel kapseln comprimido таблеток',
   ),
 )

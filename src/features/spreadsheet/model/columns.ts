@@ -1,3 +1,5 @@
+import sortBy from 'lodash-es/sortBy'
+import uniqBy from 'lodash-es/uniqBy'
 import type { Entry } from '@/entities/cabinet'
 import { fold } from '@/shared/lib'
 
@@ -92,9 +94,14 @@ const FIELDS_BY_KEY = new Map(
   FIELDS.flatMap(field => HEADINGS[field].map(heading => [headingKey(heading), field] as const)),
 )
 
+/** Beside "Medication", a "Name" is a person's; beside either, an "Item" is a number. */
+const VAGUE_KEYS = ['name', 'item']
+
 export const guessRoles = (headings: string[]): ColumnRole[] => {
-  const fields = headings.map(heading => FIELDS_BY_KEY.get(headingKey(heading)))
-  return fields.map((field, index) => (field && fields.indexOf(field) === index ? field : 'extra'))
+  const columns = headings.map(headingKey).map(key => ({ key, field: FIELDS_BY_KEY.get(key) }))
+  const clearestFirst = sortBy(columns, ({ key }) => VAGUE_KEYS.indexOf(key))
+  const feeding = new Set(uniqBy(clearestFirst, ({ field }) => field))
+  return columns.map(column => (feeding.has(column) && column.field) || 'extra')
 }
 
 /** A field has one column, so the column that fed it before becomes an extra. */

@@ -24,5 +24,7 @@ export const readAmount = (quantityCell: string, unitCell: string): Amount => {
       understood: unitCell === '' || readUnit(unitCell) === unit,
     }
   }
-  return { given: isCountable(words) ? quantity : {}, understood: false }
+  // In "20 (2 strips)" the brackets only explain the count.
+  const isCount = isCountable(words) ?? /^\(\d/.test(words)
+  return { given: isCount ? quantity : {}, understood: false }
 }

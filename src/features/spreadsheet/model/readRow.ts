@@ -31,7 +31,7 @@ export interface ReadableRow {
   entry: ValidEntry
   /** The fields that the row says something about. The others hold their defaults. */
   given: Field[]
-  /** A type or unit that the app does not have, as it was written into the notes. */
+  /** Each value that its field can't hold, as it was written into the notes. */
   flags: string[]
 }
 
@@ -62,7 +62,7 @@ const interpret = (cells: string[], { headings, roles, settleDate }: RowContext)
   for (const field of ['requiresPrescription', 'fromFriend'] as const) {
     typed[field] = readYesOrNo(valueOf(field))
     if (valueOf(field) && typed[field] === undefined) {
-      causes.push(`${headingOf(field)} must be yes or no, not "${valueOf(field)}"`)
+      flags.push(`${headings[roles.indexOf(field)]}: ${valueOf(field)}`)
     }
   }
 
@@ -93,7 +93,9 @@ export const readRow = (
   context: RowContext,
 ): ReadableRow | UnreadableRow => {
   // An unquoted 2,5 in a file of commas pushes every later cell into the wrong column.
-  if (cells.slice(context.headings.length).some(Boolean)) {
+  const surplus = cells.slice(context.headings.length)
+  const hasSplitNumber = () => /(?:^|\t)\d+\t\d{1,3}(?:\t| )/.test(cells.join('\t'))
+  if (surplus.some(Boolean) || (surplus.length > 0 && hasSplitNumber())) {
     return { line, cause: 'It has more cells than there are headings' }
   }
   const { typed, flags, causes } = interpret(cells, context)

@@ -1,5 +1,6 @@
 import isEqual from 'lodash-es/isEqual'
 import maxBy from 'lodash-es/maxBy'
+import mean from 'lodash-es/mean'
 import range from 'lodash-es/range'
 import { guessRoles } from './columns'
 import type { CsvRow } from './parseCsv'
@@ -19,14 +20,19 @@ export const knownHeadingsIn = (cells: string[]): number =>
 
 const filledCells = ({ cells }: CsvRow) => cells.filter(Boolean).length
 
-/** The row with the most headings that we know or, in another language, the first wide one. */
+/** The first row with two headings that we know, or with a name heading, or else the first wide one. */
 const findTopRow = (rows: CsvRow[]): CsvRow | undefined => {
   const top = rows.slice(0, TOP_ROWS)
-  const widest = Math.max(...top.map(filledCells))
-  const likeliest = maxBy(top, row => knownHeadingsIn(row.cells))
-  return likeliest && knownHeadingsIn(likeliest.cells) >= Math.min(2, widest)
-    ? likeliest
-    : top.find(row => filledCells(row) > widest / 2)
+  const widths = top.map(filledCells)
+  // The last of these, because a title such as "Medicines" reads as a name heading too.
+  const named = top
+    .slice(0, 3)
+    .filter(row => guessRoles(row.cells).includes('name') && filledCells(row) > mean(widths) / 2)
+  return (
+    top.find(row => knownHeadingsIn(row.cells) >= 2) ??
+    named.pop() ??
+    top.find(row => filledCells(row) > Math.max(...widths) / 2)
+  )
 }
 
 /** Headings hold no bare number or date. Where that is the only clue, the user has the last word. */

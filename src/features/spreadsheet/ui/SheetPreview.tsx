@@ -7,10 +7,11 @@ import { DateQuestionCard } from './DateQuestionCard'
 import { FirstRows } from './FirstRows'
 import { LineNotes } from './LineNotes'
 
-export const leftOutLines = ({ skipped, unreadable }: SheetPlan): string[] =>
+export const leftOutLines = ({ skipped, unreadable, sheet: { titleRows } }: SheetPlan): string[] =>
   [
     skipped > 0 && `${formatCount(skipped)} skipped: already in the cabinet.`,
     unreadable.length > 0 && `${countOf(unreadable.length, 'row')} left out: can't be read.`,
+    titleRows.length > 0 && `${countOf(titleRows.length, 'row')} left out: above the headings.`,
   ].filter(line => line !== false)
 
 interface SheetPreviewProps {
@@ -55,7 +56,7 @@ export const SheetPreview = ({ plan, error, onImport }: SheetPreviewProps) => {
             noteOn={row => row.cause}
           />
           <LineNotes
-            title="A type or unit that Medlar doesn't have"
+            title="Values that Medlar doesn't have"
             tone='warning'
             rows={newRows.filter(({ flags }) => flags.length > 0)}
             noteOn={({ flags, entry: { type, quantity, unit } }) =>

@@ -36,7 +36,7 @@ const useStyles = createStyleHook(palette => ({
     paddingHorizontal: 14,
     borderRadius: CORNER.pill,
     borderWidth: 1,
-    borderColor: palette.divider,
+    borderColor: palette.chipBorder,
     backgroundColor: palette.input,
   },
   checked: { paddingLeft: 10, borderColor: palette.primary, backgroundColor: palette.primary },

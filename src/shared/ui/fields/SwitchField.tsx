@@ -29,7 +29,8 @@ export const SwitchField = ({ label, hint, value, onChange }: SwitchFieldProps) 
         ) : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        // Unlike other components, Switch does not pass `aria-label` on to the phone.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: palette.primary, false: palette.border }}

@@ -1,5 +1,5 @@
 import { type ReactNode, type RefObject, useRef, useState } from 'react'
-import { Pressable, TextInput, type TextInputProps, View } from 'react-native'
+import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native'
 import { TEXT_SIZE } from '@/shared/config'
 import { createStyleHook, usePalette } from '@/shared/theme'
 import { ErrorText } from '../basics/Announced'
@@ -56,6 +56,10 @@ export const TextField = ({ label, error, hint, trailing, inputRef, ...props }: 
             style={[styles.input, floats ? props.multiline && styles.tall : styles.overLabel]}
             onFocus={event => {
               setFocused(true)
+              // iOS ignores the prop for a tap, which would turn 1 into 120 when 20 is typed.
+              if (props.selectTextOnFocus && Platform.OS === 'ios') {
+                input.current?.setSelection(0, props.value.length)
+              }
               props.onFocus?.(event)
             }}
             onBlur={event => {

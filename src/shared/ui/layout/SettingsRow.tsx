@@ -24,7 +24,12 @@ export const SettingsRow = (props: SettingsRowProps) => {
   const styles = useStyles()
   const { primary } = usePalette()
   return (
-    <Touchable aria-busy={busy} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={[title, subtitle.replace('\n', '. '), error].filter(Boolean).join(', ')}
+      aria-busy={busy}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Icon glyph={icon} color={destructive ? 'danger' : 'primary'} />
       <Column fill>
         <AppText color={destructive ? 'danger' : 'text'}>{title}</AppText>

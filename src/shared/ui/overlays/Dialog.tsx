@@ -15,15 +15,16 @@ export interface DialogProps {
   destructive?: boolean
   onConfirm: () => void
   onClose: () => void
+  onShow?: () => void
   children?: ReactNode
 }
 
 export const Dialog = (props: DialogProps) => {
   const { title, message, confirmLabel = 'Save', cancelLabel = 'Cancel' } = props
-  const { destructive, onConfirm, onClose, children } = props
+  const { destructive, onConfirm, onClose, onShow, children } = props
   const styles = useStyles()
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} onClose={onClose} onShow={onShow}>
       <View style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
           <AppText role='heading' variant='heading'>

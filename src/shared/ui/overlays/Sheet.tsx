@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CORNER, SPACE } from '@/shared/config'
@@ -22,9 +22,11 @@ const Handle = () => <View style={useStyles().handle} />
 export const Sheet = ({ title, onClose, children }: OverlayProps) => {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  const [room, setRoom] = useState<number>()
   useEffect(() => Keyboard.dismiss(), [])
   return (
     <Overlay title={title} onClose={onClose}>
+      <View style={styles.ruler} onLayout={event => setRoom(event.nativeEvent.layout.height)} />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -32,7 +34,8 @@ export const Sheet = ({ title, onClose, children }: OverlayProps) => {
         animationConfigs={SLIDE}
         backgroundComponent={Ground}
         handleComponent={Handle}
-        topInset={SPACE.xxl}
+        // Not `topInset`: the library will not move a sheet to the very top when the keyboard opens.
+        maxDynamicContentSize={room && room - SPACE.xxl}
         enablePanDownToClose
         onClose={onClose}
       >
@@ -50,6 +53,7 @@ export const Sheet = ({ title, onClose, children }: OverlayProps) => {
 }
 
 const useStyles = createStyleHook(palette => ({
+  ruler: { position: 'absolute', top: 0, bottom: 0 },
   ground: {
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
