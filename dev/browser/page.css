@@ -25,6 +25,11 @@ body,
   visibility: hidden;
 }
 
+/* The browser would scroll a sheet's hidden overflow to follow content that changes height. */
+[aria-modal] * {
+  overflow-anchor: none;
+}
+
 /* Fields draw their own focus ring, as they do on a phone. */
 #app input,
 #app textarea,

@@ -148,6 +148,13 @@ export const TOURS = {
       await look(`${row} dialog`)
       await app.tap('Cancel')
     }
+    await app.page.evaluate(() => {
+      window.preview.services.shareSheet.shareFile = async () => 'unknown'
+    })
+    await app.tap(/^Export backup/)
+    await app.see('Did you save or send the backup?')
+    await look('unconfirmed export')
+    await app.tap('Yes')
     await app.tap(/^Manage locations/)
     await app.tap('Delete Bathroom')
     await look('locations')
@@ -167,7 +174,14 @@ export const TOURS = {
     await app.chooseFile(/^Import backup/, backup.name, backup.bytes)
     await app.see('Replace all')
     await look('backup preview')
+    await app.page.evaluate(() => {
+      const { files } = window.preview.services
+      const [copy, resumed] = [files.copy, new Promise(resolve => (window.resume = resolve))]
+      files.copy = (from, to) => resumed.then(() => copy(from, to))
+    })
     await app.tap('Replace all')
+    await look('progress')
+    await app.page.evaluate(() => window.resume())
     await app.see('12 imported')
     await look('backup summary')
     await app.tap('Done')

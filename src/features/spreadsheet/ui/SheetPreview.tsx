@@ -60,7 +60,7 @@ export const SheetPreview = ({ plan, error, onImport }: SheetPreviewProps) => {
             tone='warning'
             rows={newRows.filter(({ flags }) => flags.length > 0)}
             noteOn={({ flags, entry: { type, quantity, unit } }) =>
-              `"${flags.join('" and "')}" is kept in the notes. Saved as ${type}, ${quantityLabel(quantity, unit)}.`
+              `Saved as ${type}, ${quantityLabel(quantity, unit)}, with "${flags.join('" and "')}" in the notes`
             }
           />
           <FirstRows rows={newRows} />
