@@ -9,7 +9,7 @@ import { StockedCabinet } from './StockedCabinet'
 
 export const MedicinesScreen = ({ navigation: { navigate } }: TabScreenProps) => {
   const isEmpty = useCabinet(state => state.medicines.size === 0)
-  const handleAdd = () => navigate('Editor', { mode: 'new' })
+  const handleAdd = useCallback(() => navigate('Editor', { mode: 'new' }), [navigate])
   const handleOpen = useCallback((id: string) => navigate('Detail', { id }), [navigate])
 
   // An empty cabinet shows no filters, so none may be left on to hide the next medicine.

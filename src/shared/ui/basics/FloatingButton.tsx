@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
+import { memo } from 'react'
 import { SPACE } from '@/shared/config'
 import { createStyleHook } from '@/shared/theme'
 import { Icon } from './Icon'
@@ -15,14 +16,17 @@ interface FloatingButtonProps {
   onPress: () => void
 }
 
-export const FloatingButton = ({ label, onPress }: FloatingButtonProps) => {
+export const FloatingButton = memo(function FloatingButton({
+  label,
+  onPress,
+}: FloatingButtonProps) {
   const styles = useStyles()
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon glyph={Plus} color='onPrimary' size={28} />
     </Touchable>
   )
-}
+})
 
 const useStyles = createStyleHook(palette => ({
   button: {

@@ -1,9 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { memo } from 'react'
 import { View } from 'react-native'
+import { Path, Svg } from 'react-native-svg'
 import { type Palette, usePalette } from '@/shared/theme'
 
-export type Glyph = LucideIcon
+/** A Lucide icon, or the SVG path of an outline on the same grid of 24. */
+export type Glyph = LucideIcon | string
+
+const PEN = {
+  fill: 'none',
+  strokeWidth: 2,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const
 
 interface IconProps {
   glyph: Glyph
@@ -17,10 +26,16 @@ export const Icon = memo(function Icon({
   color = 'secondary',
   size = 22,
 }: IconProps) {
-  const palette = usePalette()
+  const ink = usePalette()[color]
   return (
     <View aria-hidden>
-      <Shape color={palette[color]} size={size} />
+      {typeof Shape === 'string' ? (
+        <Svg width={size} height={size} viewBox='0 0 24 24'>
+          <Path d={Shape} stroke={ink} {...PEN} />
+        </Svg>
+      ) : (
+        <Shape color={ink} size={size} />
+      )}
     </View>
   )
 })

@@ -2,7 +2,8 @@ import type { Ref } from 'react'
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native'
 import { SPACE } from '@/shared/config'
 
-const Gap = () => <View style={styles.gap} />
+const GAP = <View style={{ height: SPACE.sm }} />
+const Gap = () => GAP
 
 interface CardListProps<Item> extends FlatListProps<Item> {
   ref?: Ref<FlatList<Item>>
@@ -22,5 +23,4 @@ export const CardList = <Item,>({ contentContainerStyle, ...props }: CardListPro
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingBottom: SPACE.xxl },
-  gap: { height: SPACE.sm },
 })
