@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import fc from 'fast-check'
 import set from 'lodash-es/set'
 import * as v from 'valibot'
@@ -77,6 +78,12 @@ describe('imports', () => {
   ])('a backup zipped again %s', async (_, entries) => {
     await importInto(phone, zipOf(entries))
     expect(phone.medicines().map(phone.photoOf)).toMatchObject([{ shows: 'box' }])
+  })
+
+  test("the manual's example", async () => {
+    const [, example] = readFileSync('docs/backup-format.md', 'utf8').match(/```json(.*?)```/s)
+    await importInto(phone, zipOf({ 'manifest.json': example }))
+    expect(phone.medicines()).toMatchObject([{ name: 'Ibuprofen 200', locationId: 'bathroom' }])
   })
 
   test('a large photo, scaled down', async () => {

@@ -1,13 +1,11 @@
 const resolveReactNative = require('@react-native/jest-preset/jest/resolver')
 
-// Their compiled builds copy every export of React Native, which loads modules that Jest lacks.
-const LOADED_FROM_SOURCE = ['@gorhom/bottom-sheet', 'react-native-gesture-handler']
-
+// Loads gesture-handler from source, as Metro does: Babel finds no worklets in its compiled build.
 module.exports = (request, options) =>
   resolveReactNative(request, {
     ...options,
     packageFilter: pkg =>
-      LOADED_FROM_SOURCE.some(name => request.startsWith(name))
+      request.startsWith('react-native-gesture-handler')
         ? { ...pkg, main: pkg['react-native'] }
         : pkg,
   })

@@ -2,13 +2,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { App } from '@/app'
 import { changeSettings } from '@/entities/cabinet'
-import { launchPhone, settle } from './phone'
+import { launchPhone } from './phone'
 
-export const settled = (action = () => {}) =>
-  act(async () => {
-    await action()
-    await settle()
+/** Lists and tabs finish their updates on short timers. */
+const LIBRARY_TIMERS_MS = 60
+
+export const settled = async (action = () => {}) => {
+  await act(async () => action())
+  await act(async () => {
+    await new Promise(resolve => setTimeout(resolve, LIBRARY_TIMERS_MS))
   })
+}
 
 export const control = (name, role = 'button') => screen.getAllByRole(role, { name }).at(-1)
 export const tap = (name, role?) => settled(() => fireEvent.press(control(name, role)))
