@@ -25,6 +25,12 @@ body,
   visibility: hidden;
 }
 
+/* A phone's scroll bars take no room. */
+#app *,
+[aria-modal] * {
+  scrollbar-width: none;
+}
+
 /* The browser would scroll a sheet's hidden overflow to follow content that changes height. */
 [aria-modal] * {
   overflow-anchor: none;

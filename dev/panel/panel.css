@@ -27,6 +27,11 @@
   /* A mouse can't swipe the chips. */
   #app div:has(> div > [aria-label^='Filter by']) {
     scrollbar-width: thin !important;
+    scrollbar-color: transparent transparent;
+
+    &:hover {
+      scrollbar-color: gray transparent;
+    }
   }
 
   #panel {

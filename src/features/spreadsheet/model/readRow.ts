@@ -44,7 +44,7 @@ const TOTAL_OR_RULE = /^(?:(?:grand |sub-?)?totals?:?|[`=_*~-]{3,})$/i
 
 const ROW_DEFAULTS: Entry = { ...BLANK_DRAFT, type: 'other', location: '' }
 
-/** Sorts a row's cells into what the Editor would be given, what has no field, and what is wrong. */
+/** Sorts a row's cells into what the Editor would be given. What has no field joins the notes. */
 const interpret = (cells: string[], { headings, roles, settleDate }: RowContext) => {
   const textAt = (column: number) =>
     cells[column] === '-' ? '' : withoutFormulaGuard(cells[column] ?? '')
@@ -52,7 +52,6 @@ const interpret = (cells: string[], { headings, roles, settleDate }: RowContext)
   const valueOf = (field: Field) => (meansNothing(textOf(field)) ? '' : textOf(field))
   const typed: Partial<Entry> = {}
   const flags: string[] = []
-  const causes: string[] = []
 
   TEXT_FIELDS.forEach(field => (typed[field] = textOf(field)))
   DATE_FIELDS.forEach(field => (typed[field] = settleDate(field, valueOf(field))))
@@ -71,10 +70,6 @@ const interpret = (cells: string[], { headings, roles, settleDate }: RowContext)
     flags.push(`Type: ${valueOf('type')}`)
   }
 
-  if (!typed.type && TOTAL_OR_RULE.test(textOf('name'))) {
-    causes.push(`"${textOf('name')}" looks like a total or a dividing line, not a medicine`)
-  }
-
   const amountCells = [valueOf('quantity'), valueOf('unit')] as const
   const amount = readAmount(...amountCells)
   if (!amount.understood) {
@@ -85,7 +80,7 @@ const interpret = (cells: string[], { headings, roles, settleDate }: RowContext)
     roles[column] === 'extra' && textAt(column) ? `${heading}: ${textAt(column)}` : [],
   )
   const notes = [typed.notes, ...extras, ...flags].filter(Boolean).join('\n')
-  return { typed: { ...typed, ...amount.given, notes }, flags, causes }
+  return { typed: { ...typed, ...amount.given, notes }, flags }
 }
 
 export const readRow = (
@@ -98,14 +93,17 @@ export const readRow = (
   if (surplus.some(Boolean) || (surplus.length > 0 && hasSplitNumber())) {
     return { line, cause: 'It has more cells than there are headings' }
   }
-  const { typed, flags, causes } = interpret(cells, context)
+  const { typed, flags } = interpret(cells, context)
+  if (!typed.type && TOTAL_OR_RULE.test(typed.name ?? '')) {
+    return { line, cause: `"${typed.name}" looks like a total or a dividing line, not a medicine` }
+  }
   const given = FIELDS.filter(field => (typed[field] ?? '') !== '')
   const { valid, errors } = checkEntry({ ...ROW_DEFAULTS, ...pick(typed, given) }, context.today)
-  if (valid && causes.length === 0) {
+  if (valid) {
     return { line, entry: valid, given, flags }
   }
   DATE_FIELDS.forEach(
     field => (errors[field] &&= `${headingOf(field)} "${typed[field]}": ${errors[field]}`),
   )
-  return { line, cause: [...Object.values(errors), ...causes].join('. ') }
+  return { line, cause: Object.values(errors).join('. ') }
 }
