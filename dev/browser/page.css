@@ -31,9 +31,9 @@ body,
   scrollbar-width: none;
 }
 
-/* The browser would scroll a sheet's hidden overflow to follow content that changes height. */
-[aria-modal] * {
-  overflow-anchor: none;
+/* Unlike a phone, a browser scrolls hidden overflow, which would lift a sheet off the bottom. */
+[aria-modal] [aria-label='Close'] ~ div {
+  overflow: clip !important;
 }
 
 /* Fields draw their own focus ring, as they do on a phone. */

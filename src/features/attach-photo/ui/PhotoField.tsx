@@ -50,7 +50,7 @@ export const PhotoField = ({ draft }: { draft: PhotoDraft }) => {
 }
 
 const useStyles = createStyleHook(palette => ({
-  tile: { width: 96, height: 96, borderRadius: CORNER.card },
+  tile: { width: 80, height: 80, borderRadius: CORNER.card },
   sources: { alignItems: 'flex-start', maxWidth: '100%' },
   remove: {
     position: 'absolute',
