@@ -25,6 +25,7 @@ export const typedNumberSchema = (label: string) =>
       }
       const groupMark = GROUPED.exec(text)?.[1]
       const plain = groupMark ? text.replaceAll(groupMark, '') : text
+      // Adding 0 turns a typed -0 into 0.
       return PLAIN.test(plain)
         ? Number(plain.replace(',', '.')) + 0
         : refuse(`${label} must be a number written in digits`)

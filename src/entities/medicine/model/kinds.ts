@@ -34,3 +34,9 @@ export const typeLabel = (type: MedicineType): string => upperFirst(type)
 /** Without a thousands mark, so that the text reads back as the same number. */
 export const quantityLabel = (quantity: number, unit: Unit): string =>
   `${quantity} ${quantity === 1 ? unit.replace(/s$/, '') : unit}`
+
+/** What stands under a pack's name: "Tablet", "Bathroom", "20 pieces". */
+export const packFacts = (
+  { type, quantity, unit }: { type: MedicineType; quantity: number; unit: Unit },
+  locationName: string,
+): string[] => [typeLabel(type), locationName, quantityLabel(quantity, unit)].filter(Boolean)

@@ -6,7 +6,7 @@ import { useServices } from '@/shared/services'
 import { createStyleHook } from '@/shared/theme'
 import { AppText, CardButton, Icon } from '@/shared/ui'
 import type { WarningWindow } from '../model/expiry'
-import { quantityLabel, typeLabel } from '../model/kinds'
+import { packFacts } from '../model/kinds'
 import type { Medicine } from '../model/medicine'
 import { storedPhoto } from '../model/photo'
 import { PackPhoto } from './PackPhoto'
@@ -27,10 +27,10 @@ interface MedicineRowProps {
 
 export const MedicineRow = memo(function MedicineRow(props: MedicineRowProps) {
   const { medicine, locationName, soon, selected, note, onPress, onLongPress } = props
-  const { id, name, type, quantity, unit, photoPath } = medicine
+  const { id, name, type, photoPath } = medicine
   const styles = useStyles()
   const { files } = useServices()
-  const facts = [typeLabel(type), locationName, quantityLabel(quantity, unit)].filter(Boolean)
+  const facts = packFacts(medicine, locationName)
   const badges = badgesFor(medicine, soon).concat(note ? { label: note, tone: 'accent' } : [])
 
   return (

@@ -20,12 +20,8 @@ const atTimeOf = (time: Date, day: Date) =>
 export const ReminderForm = ({ medicine, onSaved }: ReminderFormProps) => {
   const { DatePicker } = useServices()
   const { apply } = useKeeper()
-  const tomorrowMorning = morningOf(
-    shiftDay(
-      useCabinet(state => state.today),
-      1,
-    ),
-  )
+  const today = useCabinet(state => state.today)
+  const tomorrowMorning = morningOf(shiftDay(today, 1))
   const [fireAt, setFireAt] = useState(new Date(tomorrowMorning))
   const [text, setText] = useState('')
   const label = v.safeParse(reminderLabelSchema, text)

@@ -39,8 +39,7 @@ export const useEntryForm = (initialValues: Entry) => {
 
   const formik = useFormik<Entry>({
     initialValues,
-    validate: entry => checkEntry(entry, today).errors,
-    // Formik's own validation is asynchronous, and would redraw the form twice more for each key.
+    // Checked below instead: Formik validates asynchronously, redrawing twice more for each key.
     validateOnChange: false,
     onSubmit: () => Promise.resolve(),
   })

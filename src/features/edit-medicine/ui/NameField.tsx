@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useCabinet } from '@/entities/cabinet'
 import { Chip, Column, Row, TextField } from '@/shared/ui'
 import { suggestProducts } from '../model/suggestProducts'
@@ -14,7 +14,10 @@ export const NameField = ({ form, isNew, autoFocus }: NameFieldProps) => {
   const medicines = useCabinet(state => state.medicines)
   const [chosenName, setChosenName] = useState<string>()
   const { name } = form.values
-  const suggestions = isNew && name !== chosenName ? suggestProducts(medicines.values(), name) : []
+  const suggestions = useMemo(
+    () => (isNew && name !== chosenName ? suggestProducts(medicines.values(), name) : []),
+    [isNew, name, chosenName, medicines],
+  )
 
   return (
     <Column>

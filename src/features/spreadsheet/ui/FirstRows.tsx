@@ -1,5 +1,5 @@
 import type { ValidEntry } from '@/entities/cabinet'
-import { formatPrintedExpiry, quantityLabel, typeLabel } from '@/entities/medicine'
+import { formatPrintedExpiry, packFacts } from '@/entities/medicine'
 import { AppText, Card, Column, Section } from '@/shared/ui'
 import { FIELDS, headingOf } from '../model/columns'
 import type { ReadableRow } from '../model/readRow'
@@ -12,7 +12,7 @@ const linesFor = ({ name: _name, type, quantity, unit, location, expiry, ...rest
     expiry: expiry ? formatPrintedExpiry(expiry) : 'none',
   }
   return [
-    [typeLabel(type), location, quantityLabel(quantity, unit)].filter(Boolean).join(' · '),
+    packFacts({ type, quantity, unit }, location).join(' · '),
     ...FIELDS.flatMap(field => {
       const value = others[field]
       if (value === true) {
